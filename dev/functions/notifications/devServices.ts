@@ -1,0 +1,5 @@
+import type { NotificationServices } from '../../../functions/src/notifications/createNotificationFunctions';
+
+export function createDevNotificationServices(): Omit<NotificationServices, 'taskQueue'> {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { TournamentServices } from '../../../functions/src/tournament/createTournamentFunctions';
+
+export function createDevTournamentServices(): Omit<TournamentServices, 'taskQueue'> {
+  return {};
+}

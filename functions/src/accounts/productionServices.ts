@@ -1,0 +1,5 @@
+import type { AccountServices } from './createAccountFunctions';
+
+export function createAccountServices(): Omit<AccountServices, 'taskQueue'> {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { AssistantServices } from './createAssistantFunctions';
+
+export function createAssistantServices(): Omit<AssistantServices, 'taskQueue'> {
+  return {};
+}

@@ -1,0 +1,37 @@
+import { createAccountFunctions, type AccountServices } from './accounts/createAccountFunctions';
+import {
+  createAssistantFunctions,
+  type AssistantServices,
+} from './assistant/createAssistantFunctions';
+import {
+  createNotificationFunctions,
+  type NotificationServices,
+} from './notifications/createNotificationFunctions';
+import { createPoolFunctions, type PoolServices } from './pools/createPoolFunctions';
+import { createPremiumFunctions, type PremiumServices } from './premium/createPremiumFunctions';
+import { createReportFunctions, type ReportServices } from './reports/createReportFunctions';
+import {
+  createTournamentFunctions,
+  type TournamentServices,
+} from './tournament/createTournamentFunctions';
+import type { FunctionGroup } from './shared/functionGroup';
+
+type FunctionServices = TournamentServices &
+  AccountServices &
+  PoolServices &
+  NotificationServices &
+  AssistantServices &
+  PremiumServices &
+  ReportServices;
+
+export function createFunctions(services: FunctionServices): FunctionGroup {
+  return {
+    ...createTournamentFunctions(services),
+    ...createAccountFunctions(services),
+    ...createPoolFunctions(services),
+    ...createNotificationFunctions(services),
+    ...createAssistantFunctions(services),
+    ...createPremiumFunctions(services),
+    ...createReportFunctions(services),
+  };
+}

@@ -1,0 +1,5 @@
+import type { NotificationServices } from './createNotificationFunctions';
+
+export function createNotificationServices(): Omit<NotificationServices, 'taskQueue'> {
+  return {};
+}

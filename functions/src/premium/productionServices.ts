@@ -1,0 +1,5 @@
+import type { PremiumServices } from './createPremiumFunctions';
+
+export function createPremiumServices(): Omit<PremiumServices, 'taskQueue'> {
+  return {};
+}

@@ -1,0 +1,2 @@
+/** Cloud Functions by deployed name. */
+export type FunctionGroup = Record<string, (...parameters: never[]) => unknown>;

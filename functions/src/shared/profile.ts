@@ -1,0 +1,14 @@
+import { getFirestore, type Transaction } from 'firebase-admin/firestore';
+
+import { userSchema, type User } from '../../../domain/accounts/user';
+import { DomainError } from '../../../domain/errors';
+import { parseDocument } from './documents';
+
+/** Reads the caller's profile, and rejects an ID token that has outlived its account. */
+export async function requireProfile(userId: string, transaction?: Transaction): Promise<User> {
+  const reference = getFirestore().doc(`users/${userId}`);
+  const snapshot = await (transaction ? transaction.get(reference) : reference.get());
+  const profile = parseDocument(snapshot, userSchema);
+  if (!profile) throw new DomainError('UNAUTHENTICATED', `users/${userId} does not exist`);
+  return profile;
+}

@@ -1,0 +1,5 @@
+import type { TournamentServices } from './createTournamentFunctions';
+
+export function createTournamentServices(): Omit<TournamentServices, 'taskQueue'> {
+  return {};
+}

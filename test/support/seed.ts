@@ -1,0 +1,23 @@
+import { getFirestore } from 'firebase-admin/firestore';
+
+import { encodeDocument } from '../../functions/src/shared/documents';
+import { buildMatch, buildUser } from './builders';
+
+export async function seedDocument(path, fields) {
+  await getFirestore().doc(path).set(encodeDocument(fields));
+  return fields;
+}
+
+export function seedMatch(overrides) {
+  const match = buildMatch(overrides);
+  return seedDocument(`matches/${match.id}`, match);
+}
+
+export function seedUser(overrides) {
+  const user = buildUser(overrides);
+  return seedDocument(`users/${user.id}`, user);
+}
+
+export async function readFields(path) {
+  return (await getFirestore().doc(path).get()).data();
+}
