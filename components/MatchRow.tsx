@@ -1,0 +1,112 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../constants/theme';
+import {
+  getRunningScore,
+  getTeamId,
+  isMatchInPlay,
+  type Match,
+  type Side,
+} from '../domain/tournament/match';
+import { useNow } from '../hooks/useClock';
+import { useFormatters } from '../hooks/useFormatters';
+import { useMatchDescription } from '../hooks/useMatchDescription';
+import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
+import { useTeamName } from '../hooks/useTeamName';
+import { formatShortStageLabel, formatShortStatus, formatSlotLabel } from '../lib/i18n/matchLabels';
+import { AppText } from './AppText';
+import { Flag } from './Flag';
+import { SpringPressable } from './SpringPressable';
+
+export const MATCH_ROW_HEIGHT = 56;
+
+interface MatchRowProps {
+  match: Match;
+  /** Shows the date under the score or time, for a list that is not grouped by day. */
+  hasDate?: boolean;
+}
+
+function TeamCell({ match, side }: { match: Match; side: Side }): ReactElement {
+  const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
+  const teamId = getTeamId(match, side);
+  const teamName = useTeamName(teamId);
+  const isHome = side === 'home';
+  const slot = isHome ? match.homeSlot : match.awaySlot;
+  const isUndecided = teamId === null;
+  const hasLost = match.winnerTeamId !== null && match.winnerTeamId !== teamId;
+
+  return (
+    <View style={[styles.team, isHome && styles.homeTeam, isNarrow && styles.narrowTeam]}>
+      <Flag teamId={teamId} width={isNarrow ? 20 : 24} />
+      <AppText
+        variant={isNarrow || isUndecided ? 'caption' : 'rowLabel'}
+        color={hasLost || isUndecided ? 'textMuted' : 'textPrimary'}
+        align={isHome ? 'right' : 'left'}
+        numberOfLines={2}
+        adjustsFontSizeToFit
+        style={styles.teamName}
+      >
+        {isUndecided && slot ? formatSlotLabel(slot, t) : teamName}
+      </AppText>
+    </View>
+  );
+}
+
+function KickoffDay({ kickoffUtc }: { kickoffUtc: number }): string {
+  const { formatRelativeDay, formatShortDate } = useFormatters();
+  return formatRelativeDay(kickoffUtc, useNow()) ?? formatShortDate(kickoffUtc);
+}
+
+function ResultCell({ match, hasDate }: MatchRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatTime } = useFormatters();
+  const score = getRunningScore(match);
+  const isInPlay = isMatchInPlay(match);
+  const hasKickoffTime =
+    match.isKickoffConfirmed && match.startedAt === null && match.status !== 'CANCELLED';
+  const kickoffText = hasKickoffTime ? formatTime(match.kickoffUtc) : '–';
+  const isRoutineStatus =
+    match.status === 'SCHEDULED' || (match.status === 'FINISHED' && !match.shootoutScore);
+  const statusText = formatShortStatus(match, t) ?? formatShortStageLabel(match, t);
+
+  return (
+    <View style={styles.result}>
+      <AppText variant="rowValue" color={isInPlay ? 'live' : 'textPrimary'}>
+        {score ? `${score.home} – ${score.away}` : kickoffText}
+      </AppText>
+      <AppText variant="caption" color={isInPlay ? 'live' : 'textMuted'} numberOfLines={1}>
+        {hasDate && isRoutineStatus ? <KickoffDay kickoffUtc={match.kickoffUtc} /> : statusText}
+      </AppText>
+    </View>
+  );
+}
+
+/** One match in a list. Opens Match Detail. */
+export const MatchRow = memo(function MatchRow({ match, hasDate }: MatchRowProps): ReactElement {
+  const navigation = useNavigation();
+  const description = useMatchDescription(match);
+  return (
+    <SpringPressable
+      aria-label={description}
+      onPress={() => navigation.navigate('MatchDetail', { matchId: match.id })}
+      style={styles.row}
+    >
+      <TeamCell match={match} side="home" />
+      <ResultCell match={match} hasDate={hasDate} />
+      <TeamCell match={match} side="away" />
+    </SpringPressable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { minHeight: MATCH_ROW_HEIGHT, flexDirection: 'row', alignItems: 'center' },
+  team: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  homeTeam: { flexDirection: 'row-reverse' },
+  narrowTeam: { gap: SPACING.xs },
+  teamName: { flex: 1 },
+  result: { minWidth: '22%', alignItems: 'center', paddingHorizontal: SPACING.xs },
+});

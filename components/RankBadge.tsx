@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { MEDAL_COLORS, RADIUS, SPACING } from '../constants/theme';
+import { useTheme } from '../hooks/useTheme';
+import { AppText } from './AppText';
+
+export function RankBadge({ rank }: { rank: number }): ReactElement {
+  const { colors } = useTheme();
+  const medalColor = MEDAL_COLORS[rank - 1];
+  return (
+    <View style={[styles.badge, { backgroundColor: medalColor ?? colors.surfaceVariant }]}>
+      <AppText variant="label" color={medalColor ? 'onAccent' : 'textSecondary'}>
+        {rank}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    minWidth: 28,
+    minHeight: 28,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.xs,
+    borderRadius: RADIUS.pill,
+  },
+});
