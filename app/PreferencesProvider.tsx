@@ -1,0 +1,43 @@
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import {
+  useEffect,
+  useLayoutEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { useColorScheme } from 'react-native';
+
+import { THEMES } from '../constants/theme';
+import { useAppSelector } from '../hooks/useStore';
+import { ThemeContext } from '../hooks/useTheme';
+import { createI18n } from '../lib/i18n/createI18n';
+import { selectLanguage, selectThemePreference } from '../store/settings';
+
+/** Applies the user's theme and language to everything below it. */
+export function PreferencesProvider({ children }: PropsWithChildren): ReactElement {
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const themePreference = useAppSelector(selectThemePreference);
+  const theme = THEMES[themePreference === 'auto' ? systemScheme : themePreference];
+  const language = useAppSelector(selectLanguage);
+  const [i18n] = useState(() => createI18n(language));
+
+  useLayoutEffect(() => {
+    void i18n.changeLanguage(language);
+  }, [i18n, language]);
+
+  useEffect(() => {
+    void setBackgroundColorAsync(theme.colors.background);
+  }, [theme]);
+
+  return (
+    <I18nextProvider i18n={i18n}>
+      <ThemeContext value={theme}>
+        <StatusBar style={theme.scheme === 'dark' ? 'light' : 'dark'} />
+        {children}
+      </ThemeContext>
+    </I18nextProvider>
+  );
+}

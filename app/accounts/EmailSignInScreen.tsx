@@ -1,0 +1,4 @@
+// PLACEHOLDER: the owner replaces this file.
+export function EmailSignInScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER: the owner replaces this file.
+export function PredictScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER: the owner replaces this file.
+export function StandingsScreen(): null {
+  return null;
+}

@@ -1,0 +1,7 @@
+// PLACEHOLDER: the owner replaces this file.
+export class FakeSocialSignIn {
+  providers = [];
+  async requestCredential(): Promise<null> {
+    return null;
+  }
+}

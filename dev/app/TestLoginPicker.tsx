@@ -1,0 +1,6 @@
+// PLACEHOLDER: the owner replaces this file.
+/** The test login picker. */
+export function TestLoginPicker(props: { socialSignIn: unknown }): null {
+  void props;
+  return null;
+}

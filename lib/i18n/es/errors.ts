@@ -1,0 +1,37 @@
+import type { errors as english } from '../en/errors';
+
+export const errors: typeof english = {
+  UNEXPECTED: 'Algo salió mal. Inténtalo de nuevo.',
+  NETWORK_UNAVAILABLE: 'Sin conexión. Revisa tu internet e inténtalo de nuevo.',
+  INVALID_REQUEST: 'Algo no parece correcto. Revísalo e inténtalo de nuevo.',
+  UNAUTHENTICATED: 'Inicia sesión para continuar.',
+  PERMISSION_DENIED: 'No tienes acceso a esto.',
+  NOT_FOUND: 'No encontramos lo que buscabas.',
+  RATE_LIMITED: 'Demasiados intentos. Inténtalo más tarde.',
+  SIGN_IN_FAILED: 'No pudimos iniciar tu sesión. Inténtalo de nuevo.',
+  SIGN_IN_TIMEOUT: 'El inicio de sesión tardó demasiado. Inténtalo de nuevo.',
+  SIGN_IN_LINK_INVALID:
+    'Este enlace solo funciona en el teléfono que lo pidió. Escribe allí el código o pide un enlace nuevo.',
+  SIGN_IN_LINK_EXPIRED: 'Este enlace ha caducado. Pide uno nuevo.',
+  SIGN_IN_LINK_USED: 'Este enlace ya se usó. Pide uno nuevo.',
+  SIGN_IN_CODE_INCORRECT: 'El código no es correcto. Revisa el correo e inténtalo de nuevo.',
+  SIGN_IN_ATTEMPTS_EXHAUSTED: 'Demasiados códigos incorrectos. Pide un correo nuevo.',
+  ACCOUNT_CONFLICT: 'Esta dirección pertenece a una cuenta que inicia sesión de otra forma.',
+  MAIL_UNAVAILABLE: 'No pudimos enviar el correo. Inténtalo en un momento.',
+  INVITE_CODE_NOT_FOUND: 'Código no encontrado',
+  POOL_FULL: 'La quiniela está llena',
+  POOL_LIMIT_REACHED: 'Ya estás en 20 quinielas. Sal de una para hacer sitio.',
+  POOL_NOT_FOUND: 'Esta quiniela ya no existe o no participas en ella.',
+  REMOVED_FROM_POOL: 'Te quitaron de esta quiniela. Pide un código nuevo a quien la administra.',
+  PREDICTION_LOCKED: 'El partido se cerró antes de guardar tu cambio.',
+  QUESTION_LIMIT_REACHED: 'Has usado todas las preguntas de hoy.',
+  ASSISTANT_UNAVAILABLE: 'El asistente no está disponible ahora.',
+  ASSISTANT_FAILED:
+    'El asistente no pudo responder. Inténtalo de nuevo; esta pregunta no se contó.',
+  PREMIUM_REQUIRED: 'Esto forma parte de Premium.',
+  REPORT_NOT_AVAILABLE: 'Este informe aún no está disponible.',
+  STORE_UNAVAILABLE: 'La tienda no está disponible ahora.',
+  PURCHASE_FAILED: 'La compra no se completó. Inténtalo de nuevo.',
+  RECEIPT_INVALID: 'La tienda no encontró una suscripción activa.',
+  RECEIPT_IN_USE: 'Esta suscripción pertenece a otra cuenta de Noventa.',
+};

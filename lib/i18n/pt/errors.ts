@@ -1,0 +1,37 @@
+import type { errors as english } from '../en/errors';
+
+export const errors: typeof english = {
+  UNEXPECTED: 'Algo deu errado. Tente de novo.',
+  NETWORK_UNAVAILABLE: 'Sem conexão. Verifique sua internet e tente de novo.',
+  INVALID_REQUEST: 'Algo não parece certo. Confira e tente de novo.',
+  UNAUTHENTICATED: 'Entre para continuar.',
+  PERMISSION_DENIED: 'Você não tem acesso a isto.',
+  NOT_FOUND: 'Não encontramos o que você procurava.',
+  RATE_LIMITED: 'Muitas tentativas. Tente de novo mais tarde.',
+  SIGN_IN_FAILED: 'Não foi possível entrar. Tente de novo.',
+  SIGN_IN_TIMEOUT: 'A entrada demorou demais. Tente de novo.',
+  SIGN_IN_LINK_INVALID:
+    'Este link só funciona no celular que o pediu. Digite o código nele ou peça um novo link.',
+  SIGN_IN_LINK_EXPIRED: 'Este link expirou. Peça um novo.',
+  SIGN_IN_LINK_USED: 'Este link já foi usado. Peça um novo.',
+  SIGN_IN_CODE_INCORRECT: 'Código incorreto. Confira o e-mail e tente de novo.',
+  SIGN_IN_ATTEMPTS_EXHAUSTED: 'Muitos códigos incorretos. Peça um novo e-mail.',
+  ACCOUNT_CONFLICT: 'Este endereço pertence a uma conta que entra de outra forma.',
+  MAIL_UNAVAILABLE: 'Não foi possível enviar o e-mail. Tente de novo em instantes.',
+  INVITE_CODE_NOT_FOUND: 'Código não encontrado',
+  POOL_FULL: 'O bolão está cheio',
+  POOL_LIMIT_REACHED: 'Você já está em 20 bolões. Saia de um para abrir espaço.',
+  POOL_NOT_FOUND: 'Este bolão não existe mais ou você não participa dele.',
+  REMOVED_FROM_POOL: 'Você foi removido deste bolão. Peça um novo código ao dono.',
+  PREDICTION_LOCKED: 'O jogo fechou antes de a sua alteração ser salva.',
+  QUESTION_LIMIT_REACHED: 'Você usou todas as perguntas de hoje.',
+  ASSISTANT_UNAVAILABLE: 'O assistente não está disponível no momento.',
+  ASSISTANT_FAILED:
+    'O assistente não conseguiu responder. Tente de novo; esta pergunta não foi contada.',
+  PREMIUM_REQUIRED: 'Isto faz parte do Premium.',
+  REPORT_NOT_AVAILABLE: 'Este relatório ainda não está disponível.',
+  STORE_UNAVAILABLE: 'A loja não está disponível no momento.',
+  PURCHASE_FAILED: 'A compra não foi concluída. Tente de novo.',
+  RECEIPT_INVALID: 'A loja não encontrou uma assinatura ativa.',
+  RECEIPT_IN_USE: 'Esta assinatura pertence a outra conta do Noventa.',
+};

@@ -1,0 +1,4 @@
+// PLACEHOLDER: the owner replaces this file.
+import { createSlice } from '@reduxjs/toolkit';
+
+export const poolsSlice = createSlice({ name: 'pools', initialState: {}, reducers: {} });

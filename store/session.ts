@@ -1,0 +1,48 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import * as z from 'zod';
+
+import { userSchema, type User } from '../domain/accounts/user';
+import { followTargetSchema } from '../domain/follows/follow';
+import type { CacheFormat } from '../lib/cache';
+
+const pendingActionSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('follow'), target: followTargetSchema }),
+  z.object({ type: z.literal('joinPool'), code: z.string() }),
+  z.object({ type: z.literal('createPool') }),
+]);
+/** The action that a guest started, which resumes after sign-in. */
+export type PendingAction = z.infer<typeof pendingActionSchema>;
+
+const sessionSchema = z.object({
+  /** Null for a guest. */
+  profile: userSchema.nullable(),
+  pendingAction: pendingActionSchema.nullable(),
+});
+type SessionState = z.infer<typeof sessionSchema>;
+
+export const sessionCacheFormat: CacheFormat<SessionState> = { version: 1, schema: sessionSchema };
+
+const initialState: SessionState = { profile: null, pendingAction: null };
+
+export const sessionSlice = createSlice({
+  name: 'session',
+  initialState,
+  reducers: {
+    setProfile(state, { payload }: PayloadAction<User>) {
+      state.profile = payload;
+    },
+    setPendingAction(state, { payload }: PayloadAction<PendingAction | null>) {
+      state.pendingAction = payload;
+    },
+    /** Dispatched when a signed-in user signs out. Every slice with user data resets on it. */
+    clearSession: () => initialState,
+  },
+  selectors: {
+    selectProfile: (state) => state.profile,
+    selectUserId: (state) => state.profile?.id ?? null,
+    selectPendingAction: (state) => state.pendingAction,
+  },
+});
+
+export const { setProfile, setPendingAction, clearSession } = sessionSlice.actions;
+export const { selectProfile, selectUserId, selectPendingAction } = sessionSlice.selectors;
