@@ -21,3 +21,13 @@ export function seedUser(overrides) {
 export async function readFields(path) {
   return (await getFirestore().doc(path).get()).data();
 }
+
+/** Starts the app's sync. Each seeded tournament collection then replaces the bundled one. */
+export function seedFeedStatus(overrides) {
+  return seedDocument('feedStatus/current', {
+    datasetId: 'test',
+    hasRefreshFailed: false,
+    updatedAt: Date.now(),
+    ...overrides,
+  });
+}
