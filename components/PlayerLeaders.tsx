@@ -1,9 +1,114 @@
-// PLACEHOLDER: the owner replaces this file.
-/** A card with the leading players. */
-export function PlayerLeaders(props: {
-  statistic: 'goals' | 'assists' | 'minutes' | 'cards';
-  rowCount: number;
-}): null {
-  void props;
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../constants/theme';
+import {
+  rankPlayers,
+  type LeaderStatistic,
+  type PlayerLeader,
+} from '../domain/standings/playerLeaders';
+import { useAppSelector } from '../hooks/useStore';
+import { useTeamName } from '../hooks/useTeamName';
+import { describePlayerTotals } from '../lib/i18n/playerTotals';
+import { selectPlayers } from '../store/tournament';
+import { AppText } from './AppText';
+import { BookingIcon } from './BookingIcon';
+import { EmptyState } from './EmptyState';
+import { Flag } from './Flag';
+import { ListCard } from './ListCard';
+import { ListRow } from './ListRow';
+import { RankBadge } from './RankBadge';
+
+interface BookingCountProps {
+  color: 'yellow' | 'red';
+  count: number;
 }
+
+function BookingCount({ color, count }: BookingCountProps): ReactElement | null {
+  if (count === 0) return null;
+  return (
+    <View style={styles.bookingCount}>
+      <BookingIcon color={color} />
+      <AppText variant="rowValue">{count}</AppText>
+    </View>
+  );
+}
+
+interface LeaderRowProps extends PlayerLeader {
+  statistic: LeaderStatistic;
+}
+
+function LeaderRow({ player, rank, statistic }: LeaderRowProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const teamName = useTeamName(player.teamId);
+  const { yellow, red } = player;
+  const totals = statistic === 'cards' ? { yellow, red } : { [statistic]: player[statistic] };
+  const labelParts = [rank, player.name, teamName, ...describePlayerTotals(totals, t)];
+
+  return (
+    <ListRow
+      title={player.name}
+      subtitle={teamName}
+      accessibilityLabel={labelParts.join(', ')}
+      hasChevron={false}
+      onPress={() => navigation.navigate('Player', { playerId: player.id })}
+      leading={
+        <>
+          <RankBadge rank={rank} />
+          <Flag teamId={player.teamId} />
+        </>
+      }
+      trailing={
+        statistic === 'cards' ? (
+          <>
+            <BookingCount color="red" count={red} />
+            <BookingCount color="yellow" count={yellow} />
+          </>
+        ) : (
+          <AppText variant="rowValue">{player[statistic]}</AppText>
+        )
+      }
+    />
+  );
+}
+
+interface PlayerLeadersProps {
+  statistic: LeaderStatistic;
+  rowCount: number;
+}
+
+/** A card with the leading players, or an empty state while nobody has a total. */
+export function PlayerLeaders({ statistic, rowCount }: PlayerLeadersProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const players = useAppSelector(selectPlayers);
+  const leaders = useMemo(() => rankPlayers(players, statistic), [players, statistic]);
+
+  if (leaders.length === 0) {
+    return (
+      <EmptyState
+        illustration="chart"
+        title={t('standings.leaders.emptyTitle')}
+        message={t('standings.leaders.emptyMessage')}
+        action={{
+          label: t('standings.seeSchedule'),
+          onPress: () => navigation.navigate('Main', { screen: 'Matches' }),
+        }}
+      />
+    );
+  }
+  return (
+    <ListCard>
+      {leaders.slice(0, rowCount).map((leader) => (
+        <LeaderRow key={leader.player.id} {...leader} statistic={statistic} />
+      ))}
+    </ListCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  bookingCount: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+});

@@ -75,6 +75,11 @@ function hasUnknownTeam({ homeTeamId, awayTeamId }: Match): boolean {
   return homeTeamId === null || awayTeamId === null;
 }
 
+/** True while a side of the first knockout round has no team. */
+export function hasUnknownQualifier(matches: readonly Match[]): boolean {
+  return matches.some((match) => match.stage === 'R32' && hasUnknownTeam(match));
+}
+
 /**
  * Returns `matches` with each null knockout side filled in once it is certain: a group rank when
  * the group is complete, a third-placed team when all groups are, and a winner or loser when that
@@ -84,12 +89,11 @@ export function resolveKnockoutTeams(
   teams: readonly GroupTeam[],
   matches: readonly Match[],
 ): Match[] {
-  const needsGroupTables = matches.some((match) => match.stage === 'R32' && hasUnknownTeam(match));
   const finishedMatches = matches.filter(
     ({ stage, status }) => stage !== 'GROUP' && status === 'FINISHED',
   );
   const sources: SlotSources = {
-    ...(needsGroupTables ? computeGroupStageOutcome(teams, matches) : EMPTY_OUTCOME),
+    ...(hasUnknownQualifier(matches) ? computeGroupStageOutcome(teams, matches) : EMPTY_OUTCOME),
     finishedMatchesByNumber: new Map(
       finishedMatches.map((match) => [getMatchNumber(match.id), match]),
     ),

@@ -17,8 +17,8 @@ export interface TeamRecord extends Omit<StandingRow, 'group' | 'teamId' | 'rank
   team: GroupTeam;
 }
 
-export const WIN_POINTS = 3;
-export const DRAW_POINTS = 1;
+const WIN_POINTS = 3;
+const DRAW_POINTS = 1;
 
 /** Returns null while `match` lacks a team or a score. */
 export function getGroupResult(match: Match): GroupResult | null {
@@ -89,12 +89,11 @@ function partitionTies<Item>(
   return partitions;
 }
 
-/**
- * Orders teams that are level on points by the matches among them, and repeats that among any
- * subset that remains tied. The overall record decides once those matches separate no team.
- */
-function breakTie(tiedRecords: TeamRecord[], results: readonly GroupResult[]): TeamRecord[] {
-  if (tiedRecords.length === 1) return tiedRecords;
+/** Partitions `tiedRecords` by points, goal difference and goals in the matches among them. */
+export function partitionByHeadToHead(
+  tiedRecords: readonly TeamRecord[],
+  results: readonly GroupResult[],
+): TeamRecord[][] {
   const teamIds = tiedRecords.map(({ team }) => team.id);
   const headToHeadResults = results.filter(
     ({ homeTeamId, awayTeamId }) => teamIds.includes(homeTeamId) && teamIds.includes(awayTeamId),
@@ -106,11 +105,18 @@ function breakTie(tiedRecords: TeamRecord[], results: readonly GroupResult[]): T
   const partitions = partitionTies(entries, (first, second) =>
     comparePointsAndGoals(first.headToHead, second.headToHead),
   );
+  return partitions.map((partition) => partition.map(({ overall }) => overall));
+}
+
+/**
+ * Orders teams that are level on points by the matches among them, and repeats that among any
+ * subset that remains tied. The overall record decides once those matches separate no team.
+ */
+function breakTie(tiedRecords: TeamRecord[], results: readonly GroupResult[]): TeamRecord[] {
+  if (tiedRecords.length === 1) return tiedRecords;
+  const partitions = partitionByHeadToHead(tiedRecords, results);
   if (partitions.length === 1) return [...tiedRecords].sort(compareOverallRecords);
-  return partitions.flatMap((partition) => {
-    const records = partition.map(({ overall }) => overall);
-    return breakTie(records, headToHeadResults);
-  });
+  return partitions.flatMap((partition) => breakTie(partition, results));
 }
 
 /** Returns the records of one group's `teams`, best first, under the 2026 tie-breaks. */

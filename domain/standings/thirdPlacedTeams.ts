@@ -2,7 +2,7 @@ import type { StandingRow } from '../tournament/standingRow';
 import { compareOverallRecords, type GroupTeam } from './groupTable';
 
 export const DIRECT_QUALIFIER_COUNT = 2;
-export const THIRD_PLACE_RANK = 3;
+const THIRD_PLACE_RANK = 3;
 export const THIRD_PLACED_QUALIFIER_COUNT = 8;
 
 /**

@@ -1,1 +1,76 @@
-export const standings = {};
+export const standings = {
+  views: {
+    groups: 'Groups',
+    bracket: 'Bracket',
+    players: 'Players',
+  },
+  table: {
+    live: 'LIVE · As it stands',
+    complete: 'Final',
+    thirdPlaced: 'Third-placed teams',
+    bestThirds: 'Best thirds',
+    thirdPlacedRule:
+      'The best {{qualifierCount}} go through, ranked by points, goal difference, goals, fair play and world ranking.',
+    tieBreakRule:
+      'Teams level on points are split by the matches between them, then by goal difference, goals, fair play and world ranking.',
+  },
+  columns: {
+    played: 'Played',
+    won: 'Won',
+    drawn: 'Drawn',
+    lost: 'Lost',
+    gf: 'Goals for',
+    ga: 'Goals against',
+    goalDifference: 'Goal difference',
+    points: 'Points',
+  },
+  shortColumns: {
+    played: 'P',
+    won: 'W',
+    drawn: 'D',
+    lost: 'L',
+    gf: 'GF',
+    ga: 'GA',
+    goalDifference: 'GD',
+    points: 'Pts',
+  },
+  zones: {
+    QUALIFYING: 'Round of 32',
+    CONDITIONAL: 'Through if among the best {{qualifierCount}} thirds',
+  },
+  bracket: {
+    title: 'Knockout bracket',
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
+    showAll: 'Show the whole bracket',
+    showList: 'Show as a list',
+    showTree: 'Show as a bracket',
+    matchNumber: 'Match {{number}}',
+    shootout: 'Pens',
+    emptyTitle: 'No bracket yet',
+    emptyMessage: 'It appears as soon as the knockout schedule is published.',
+  },
+  statistics: {
+    goals: 'Goals',
+    assists: 'Assists',
+    minutes: 'Minutes',
+    cards: 'Cards',
+  },
+  counts: {
+    goals_one: '{{count}} goal',
+    goals_other: '{{count}} goals',
+    assists_one: '{{count}} assist',
+    assists_other: '{{count}} assists',
+    minutes_one: '{{count}} minute',
+    minutes_other: '{{count}} minutes',
+    yellow_one: '{{count}} yellow card',
+    yellow_other: '{{count}} yellow cards',
+    red_one: '{{count}} red card',
+    red_other: '{{count}} red cards',
+  },
+  leaders: {
+    emptyTitle: 'No leaders yet',
+    emptyMessage: 'Players appear here as soon as their matches finish.',
+  },
+  seeSchedule: 'See the schedule',
+};

@@ -1,1 +1,85 @@
-export const teams = {};
+import type { teams as english } from '../en/teams';
+
+export const teams: typeof english = {
+  tabs: {
+    matches: 'Jogos',
+    squad: 'Elenco',
+    stats: 'Estatísticas',
+  },
+  groupPosition: '{{rank}} no Grupo {{group}}',
+  groupPoints: 'Pts no grupo',
+  scored: 'Gols pró',
+  conceded: 'Sofridos',
+  worldRanking: 'Ranking',
+  coach: 'Técnico',
+  playingNow: 'Em campo agora',
+  nextMatch: 'Próximo jogo',
+  laterMatches: 'Em seguida',
+  results: 'Resultados',
+  scorers: 'Artilheiros',
+  finishes: {
+    CHAMPION: 'Seleção campeã',
+    RUNNER_UP: 'Vice-campeã',
+    THIRD_PLACE: 'Terminou em terceiro',
+    FOURTH_PLACE: 'Terminou em quarto',
+    SF: 'Eliminada na semifinal',
+    QF: 'Eliminada nas quartas de final',
+    R16: 'Eliminada nas oitavas de final',
+    R32: 'Eliminada nos 16 avos de final',
+    GROUP: 'Eliminada na fase de grupos',
+  },
+  noMoreMatches: 'Sem mais jogos',
+  nextMatchUnknown: 'Nenhum jogo marcado',
+  awaitingResults: 'Aguardando outros resultados',
+  scenarios: {
+    title: '{{team}}: o que precisa',
+    summaries: {
+      anyResult:
+        'A vaga entre os dois primeiros está garantida, seja qual for o resultado contra {{opponent}}.',
+      draw: 'Um empate contra {{opponent}} garante a vaga entre os dois primeiros.',
+      win: 'Uma vitória contra {{opponent}} garante a vaga entre os dois primeiros.',
+      uncertain:
+        'Mesmo uma vitória contra {{opponent}} pode não bastar para ficar entre os dois primeiros.',
+      impossible:
+        'Não dá mais para ficar entre os dois primeiros, nem com vitória contra {{opponent}}.',
+    },
+    verdicts: {
+      CERTAIN: '1º ou 2º',
+      DEPENDS: 'Depende',
+      IMPOSSIBLE: '3º ou 4º',
+    },
+    dependsNote: '“Depende” quer dizer que outros resultados ou o saldo de gols decidem.',
+    thirdPlaceNote: 'Os {{qualifierCount}} melhores terceiros também avançam.',
+  },
+  positions: {
+    GK: 'Goleiros',
+    DF: 'Defensores',
+    MF: 'Meio-campistas',
+    FW: 'Atacantes',
+  },
+  stats: {
+    attack: 'Ataque, por jogo',
+    possession: 'Com a bola, por jogo',
+    defence: 'Sem a bola, por jogo',
+    caption: 'A barra cheia é a maior média entre todas as seleções do torneio.',
+    emptyTitle: 'Ainda sem estatísticas',
+    emptyMessage: 'As médias aparecem depois do primeiro jogo da seleção.',
+  },
+  player: {
+    age: '{{age}} anos',
+    shirtNumber: 'Camisa {{number}}',
+    cards: 'Amar. / verm.',
+    matchLog: 'Jogo a jogo',
+    minutes: '{{minutes}} min',
+    assistSymbol: 'A',
+    totals: 'Neste torneio',
+    passAccuracy: 'Precisão de passe',
+    tacklesWon: 'Desarmes',
+    interceptions: 'Interceptações',
+    distance: 'Distância',
+    topSpeed: 'Velocidade máx.',
+    emptyTitle: 'Nenhum jogo disputado',
+    emptyMessage: '{{name}} não atuou em nenhum jogo encerrado deste torneio.',
+    seeTeam: 'Ver a seleção',
+  },
+};
