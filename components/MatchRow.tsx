@@ -4,21 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../constants/theme';
-import {
-  getRunningScore,
-  getTeamId,
-  isMatchInPlay,
-  type Match,
-  type Side,
-} from '../domain/tournament/match';
-import { useNow } from '../hooks/useClock';
-import { useFormatters } from '../hooks/useFormatters';
+import { getTeamId, isMatchInPlay, type Match, type Side } from '../domain/tournament/match';
 import { useMatchDescription } from '../hooks/useMatchDescription';
 import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
+import { useScoreText } from '../hooks/useScoreText';
 import { useTeamName } from '../hooks/useTeamName';
 import { formatShortStageLabel, formatShortStatus, formatSlotLabel } from '../lib/i18n/matchLabels';
 import { AppText } from './AppText';
 import { Flag } from './Flag';
+import { KickoffDay } from './KickoffDay';
 import { SpringPressable } from './SpringPressable';
 
 export const MATCH_ROW_HEIGHT = 56;
@@ -56,19 +50,10 @@ function TeamCell({ match, side }: { match: Match; side: Side }): ReactElement {
   );
 }
 
-function KickoffDay({ kickoffUtc }: { kickoffUtc: number }): string {
-  const { formatRelativeDay, formatShortDate } = useFormatters();
-  return formatRelativeDay(kickoffUtc, useNow()) ?? formatShortDate(kickoffUtc);
-}
-
 function ResultCell({ match, hasDate }: MatchRowProps): ReactElement {
   const { t } = useTranslation();
-  const { formatTime } = useFormatters();
-  const score = getRunningScore(match);
+  const scoreText = useScoreText(match);
   const isInPlay = isMatchInPlay(match);
-  const hasKickoffTime =
-    match.isKickoffConfirmed && match.startedAt === null && match.status !== 'CANCELLED';
-  const kickoffText = hasKickoffTime ? formatTime(match.kickoffUtc) : '–';
   const isRoutineStatus =
     match.status === 'SCHEDULED' || (match.status === 'FINISHED' && !match.shootoutScore);
   const statusText = formatShortStatus(match, t) ?? formatShortStageLabel(match, t);
@@ -76,7 +61,7 @@ function ResultCell({ match, hasDate }: MatchRowProps): ReactElement {
   return (
     <View style={styles.result}>
       <AppText variant="rowValue" color={isInPlay ? 'live' : 'textPrimary'}>
-        {score ? `${score.home} – ${score.away}` : kickoffText}
+        {scoreText}
       </AppText>
       <AppText variant="caption" color={isInPlay ? 'live' : 'textMuted'} numberOfLines={1}>
         {hasDate && isRoutineStatus ? <KickoffDay kickoffUtc={match.kickoffUtc} /> : statusText}

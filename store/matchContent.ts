@@ -1,47 +1,40 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as z from 'zod';
 
-import { matchDetailsSchema, type MatchDetails } from '../domain/tournament/matchDetails';
-import { matchEventSchema, type MatchEvent } from '../domain/tournament/matchEvent';
+import { matchDetailsSchema } from '../domain/tournament/matchDetails';
+import { matchEventSchema } from '../domain/tournament/matchEvent';
 import type { CacheFormat } from '../lib/cache';
 
 const matchContentSchema = z.object({
-  eventsByMatchId: z.record(z.string(), z.array(matchEventSchema)),
-  /** Null records that the server has no details for the match yet. */
-  detailsByMatchId: z.record(z.string(), matchDetailsSchema.nullable()),
+  /** In chronological order. */
+  events: z.array(matchEventSchema),
+  /** Null while the server has no details for the match. */
+  details: matchDetailsSchema.nullable(),
 });
-type MatchContentState = z.infer<typeof matchContentSchema>;
+export type MatchContent = z.infer<typeof matchContentSchema>;
+
+type MatchContentState = Record<string, MatchContent>;
 
 export const matchContentCacheFormat: CacheFormat<MatchContentState> = {
   version: 1,
-  schema: matchContentSchema,
+  schema: z.record(z.string(), matchContentSchema),
 };
 
-const initialState: MatchContentState = { eventsByMatchId: {}, detailsByMatchId: {} };
+const initialState: MatchContentState = {};
 
-/** Events and details of the matches that the user has opened. Each is replaced whole. */
+/** Events and details of the matches that the user has opened, by match id. */
 export const matchContentSlice = createSlice({
   name: 'matchContent',
   initialState,
   reducers: {
-    setMatchEvents(state, { payload }: PayloadAction<{ matchId: string; events: MatchEvent[] }>) {
-      state.eventsByMatchId[payload.matchId] = [...payload.events].sort(
-        (first, second) => first.sequence - second.sequence,
-      );
-    },
-    setMatchDetails(
-      state,
-      { payload }: PayloadAction<{ matchId: string; details: MatchDetails | null }>,
-    ) {
-      state.detailsByMatchId[payload.matchId] = payload.details;
+    // Replacing the content whole removes retracted events.
+    setMatchContent(state, { payload }: PayloadAction<{ matchId: string; content: MatchContent }>) {
+      state[payload.matchId] = payload.content;
     },
     clearMatchContent: () => initialState,
   },
-  selectors: {
-    selectMatchEvents: (state, matchId: string) => state.eventsByMatchId[matchId],
-    selectMatchDetails: (state, matchId: string) => state.detailsByMatchId[matchId],
-  },
+  selectors: { selectMatchContent: (state, matchId: string) => state[matchId] },
 });
 
-export const { setMatchEvents, setMatchDetails, clearMatchContent } = matchContentSlice.actions;
-export const { selectMatchEvents, selectMatchDetails } = matchContentSlice.selectors;
+export const { setMatchContent, clearMatchContent } = matchContentSlice.actions;
+export const { selectMatchContent } = matchContentSlice.selectors;

@@ -1,1 +1,31 @@
-export const home = {};
+export const home = {
+  favourites: 'Favourites',
+  settings: 'Settings',
+  allMatches: 'All matches',
+  allPlayers: 'All players',
+  followedTeams: 'Next for your teams',
+  latestResults: 'Latest results',
+  nextMatches: 'Coming up',
+  topScorers: 'Top scorers',
+  phase: {
+    beforeKickoff: '2026 · Starting soon',
+    inProgress: '{{stage}} · Day {{dayNumber}}',
+    finished: '2026 · Final results',
+  },
+  countdown: {
+    title: 'OPENING MATCH',
+    days: 'days',
+    hours: 'hours',
+    minutes: 'min',
+    seconds: 'sec',
+    description: 'Kickoff in {{duration}}',
+    openMatch: 'See the preview',
+  },
+  champion: {
+    title: '2026 CHAMPIONS',
+    result: '{{score}} against {{opponent}}',
+    extraTimeResult: '{{score}} against {{opponent}} after extra time',
+    shootoutResult: '{{score}} against {{opponent}}, {{shootout}} on penalties',
+    openFinal: 'See the final',
+  },
+};

@@ -1,1 +1,99 @@
-export const matches = {};
+export const matches = {
+  filter: {
+    all: 'All',
+    following: 'Following',
+    stage: 'Stage',
+    group: 'Group',
+    allStages: 'All stages',
+    allGroups: 'All groups',
+  },
+  noResults: {
+    title: 'No matches',
+    message: 'No match fits all of these filters.',
+    action: 'Clear filters',
+  },
+  noFollows: {
+    title: 'No teams followed yet',
+    message: 'Follow a team to see only its matches here.',
+    action: 'Find a team',
+  },
+  share: 'Share match',
+  shareMessage: '{{description}}. Follow it on Noventa.',
+  askAi: 'Ask AI',
+  askAiAboutMatch: 'Ask AI about this match',
+  regulationScoreAndVenue: '90 minutes: {{score}} · {{venue}}',
+  goalOverlay: 'GOAL!',
+  goalFor: 'Goal for {{team}}',
+  ownGoalMinute: '{{minute}} (OG)',
+  penaltyMinute: '{{minute}} (pen)',
+  tabs: {
+    preview: 'Preview',
+    timeline: 'Timeline',
+    lineups: 'Lineups',
+    stats: 'Stats',
+  },
+  info: {
+    kickoff: 'Kickoff, your time',
+    kickoffUnconfirmed: 'New date to be confirmed',
+    referee: 'Referee',
+    attendance: 'Attendance',
+  },
+  events: {
+    GOAL: 'Goal',
+    OWN_GOAL: 'Own goal',
+    PENALTY_GOAL: 'Penalty',
+    YELLOW: 'Yellow card',
+    RED: 'Red card',
+    SUB: 'Substitution',
+  },
+  periods: {
+    HALF_TIME: 'Half-time {{score}}',
+    REGULATION_TIME: '90 minutes {{score}}',
+    FULL_TIME: 'Full time {{score}}',
+    EXTRA_TIME: 'After extra time {{score}}',
+  },
+  timeline: {
+    assist: 'Assist: {{player}}',
+    replaces: 'for {{player}}',
+    secondYellow: 'Second yellow',
+    teamStaff: 'Team staff',
+    empty: {
+      title: 'Nothing to report yet',
+      message: 'Goals, cards and substitutions appear here as they happen.',
+    },
+  },
+  shootout: {
+    title: 'Penalty shoot-out {{score}}',
+    scored: 'Scored',
+    missed: 'Missed',
+  },
+  lineups: {
+    caption: 'Players are in rows by their listed position, which can differ from the formation.',
+    captain: '{{name}} (c)',
+    bench: 'Bench · {{team}}',
+    coach: 'Coach',
+    cameOn: '{{position}} · On at {{minute}}',
+    empty: {
+      title: 'Lineups aren’t out yet',
+      message: 'Check back shortly before kickoff.',
+    },
+  },
+  stats: {
+    shotsOverTime: 'Shots over time',
+    yellowCards: 'Yellow cards',
+    redCards: 'Red cards',
+    moreAtFullTime: 'Possession, passing and expected goals arrive at full time.',
+    inPossession: {
+      title: 'With the ball',
+      note: 'Percentages are shares of each team’s play with the ball.',
+    },
+    outOfPossession: {
+      title: 'Without the ball',
+      note: 'Percentages are shares of each team’s play without the ball.',
+    },
+    empty: {
+      title: 'No stats yet',
+      message: 'Come back once the match is under way.',
+    },
+  },
+};
