@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 
-import { setPendingAction, type PendingAction } from '../store/session';
+import { beginSignIn, type PendingAction } from '../store/session';
 import { useAppDispatch } from './useStore';
 
 /** Returns a function that opens Sign In and stores the action to resume afterwards. */
@@ -10,7 +10,7 @@ export function useSignInPrompt(): (pendingAction?: PendingAction) => void {
   const navigation = useNavigation();
   return useCallback(
     (pendingAction) => {
-      dispatch(setPendingAction(pendingAction ?? null));
+      dispatch(beginSignIn(pendingAction));
       navigation.navigate('SignIn');
     },
     [dispatch, navigation],

@@ -7,7 +7,6 @@ import { matchContentSlice } from './matchContent';
 import { notificationsSlice } from './notifications';
 import { poolsSlice } from './pools';
 import { predictionDraftsSlice } from './predictionDrafts';
-import { predictionsSlice } from './predictions';
 import { sessionSlice } from './session';
 import { settingsSlice } from './settings';
 import { syncSlice } from './sync';
@@ -29,7 +28,6 @@ export const rootReducer = combineReducers({
   players: playerCollection.reducer,
   pools: poolsSlice.reducer,
   predictionDrafts: predictionDraftsSlice.reducer,
-  predictions: predictionsSlice.reducer,
   session: sessionSlice.reducer,
   settings: settingsSlice.reducer,
   standings: standingCollection.reducer,

@@ -1,4 +1,4 @@
-import { getFirestore, type Transaction } from 'firebase-admin/firestore';
+import { getFirestore, type DocumentReference, type Transaction } from 'firebase-admin/firestore';
 import * as z from 'zod';
 
 import { DomainError } from '../../../domain/errors';
@@ -14,6 +14,10 @@ export interface RateLimit {
 
 const counterSchema = z.object({ count: z.int(), expiresAt: instantSchema });
 
+function getCounterReference(limit: RateLimit, subjectHash: string): DocumentReference {
+  return getFirestore().doc(`rateLimits/${limit.name}_${subjectHash}`);
+}
+
 /**
  * Throws RATE_LIMITED when `subject` (a user id, email address or IP address) has used up `limit`.
  * Otherwise returns a function that counts one attempt in `transaction`.
@@ -25,7 +29,7 @@ export async function checkRateLimit(
 ): Promise<() => void> {
   const now = Date.now();
   const subjectHash = computeSha256(subject);
-  const reference = getFirestore().doc(`rateLimits/${limit.name}_${subjectHash}`);
+  const reference = getCounterReference(limit, subjectHash);
   const stored = parseDocument(await transaction.get(reference), counterSchema);
   const { count, expiresAt } =
     stored && stored.expiresAt > now ? stored : { count: 0, expiresAt: now + limit.windowMs };
@@ -41,5 +45,14 @@ export function consumeRateLimit(limit: RateLimit, subject: string): Promise<voi
   return getFirestore().runTransaction(async (transaction) => {
     const countAttempt = await checkRateLimit(transaction, limit, subject);
     countAttempt();
+  });
+}
+
+/** Returns one attempt that was counted for work that then failed. */
+export function refundRateLimit(limit: RateLimit, subject: string): Promise<void> {
+  const reference = getCounterReference(limit, computeSha256(subject));
+  return getFirestore().runTransaction(async (transaction) => {
+    const stored = parseDocument(await transaction.get(reference), counterSchema);
+    if (stored && stored.count > 0) transaction.update(reference, { count: stored.count - 1 });
   });
 }

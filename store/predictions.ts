@@ -1,8 +1,0 @@
-// PLACEHOLDER: the owner replaces this file.
-import { createSlice } from '@reduxjs/toolkit';
-
-export const predictionsSlice = createSlice({
-  name: 'predictions',
-  initialState: {},
-  reducers: {},
-});
