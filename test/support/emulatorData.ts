@@ -1,16 +1,30 @@
-async function sendDeleteRequest(url) {
-  const response = await fetch(url, { method: 'DELETE' });
-  if (!response.ok) throw new Error(`DELETE ${url} returned status ${response.status}`);
+import { readFileSync } from 'node:fs';
+
+async function sendEmulatorRequest(url, request) {
+  const response = await fetch(url, request);
+  if (!response.ok) throw new Error(`${request.method} ${url} returned status ${response.status}`);
+}
+
+function getFirestoreProjectUrl(projectId) {
+  return `http://${process.env.FIRESTORE_EMULATOR_HOST}/emulator/v1/projects/${projectId}`;
+}
+
+/** A running emulator reloads an edited rules file for its own project only. */
+export function loadFirestoreRules(projectId) {
+  const rules = { files: [{ content: readFileSync('firestore.rules', 'utf8') }] };
+  return sendEmulatorRequest(`${getFirestoreProjectUrl(projectId)}:securityRules`, {
+    method: 'PUT',
+    body: JSON.stringify({ rules }),
+  });
 }
 
 export function clearFirestore(projectId) {
-  const host = process.env.FIRESTORE_EMULATOR_HOST;
-  return sendDeleteRequest(
-    `http://${host}/emulator/v1/projects/${projectId}/databases/(default)/documents`,
-  );
+  const url = `${getFirestoreProjectUrl(projectId)}/databases/(default)/documents`;
+  return sendEmulatorRequest(url, { method: 'DELETE' });
 }
 
 export function clearAuthAccounts(projectId) {
   const host = process.env.FIREBASE_AUTH_EMULATOR_HOST;
-  return sendDeleteRequest(`http://${host}/emulator/v1/projects/${projectId}/accounts`);
+  const url = `http://${host}/emulator/v1/projects/${projectId}/accounts`;
+  return sendEmulatorRequest(url, { method: 'DELETE' });
 }
