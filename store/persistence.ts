@@ -4,6 +4,7 @@ import { readCacheEntry, writeCacheEntry, type CacheFormat } from '../lib/cache'
 import { assistantCacheFormat } from './assistant';
 import { followsCacheFormat } from './follows';
 import { matchContentCacheFormat } from './matchContent';
+import { notificationsCacheFormat } from './notifications';
 import { poolsCacheFormat } from './pools';
 import { predictionDraftsCacheFormat } from './predictionDrafts';
 import type { RootState } from './rootReducer';
@@ -22,6 +23,7 @@ const PERSISTED_SLICES: [keyof RootState, CacheFormat<unknown>][] = [
   ['follows', followsCacheFormat],
   ['matchContent', matchContentCacheFormat],
   ['matches', matchCollection.cacheFormat],
+  ['notifications', notificationsCacheFormat],
   ['players', playerCollection.cacheFormat],
   ['pools', poolsCacheFormat],
   ['predictionDrafts', predictionDraftsCacheFormat],
