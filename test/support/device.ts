@@ -8,6 +8,7 @@ const appStateListeners = new Set();
 const colorSchemeListeners = new Set();
 const linkListeners = new Set();
 let colorScheme = 'light';
+let clockSpy;
 
 function addListener(listeners, listener) {
   listeners.add(listener);
@@ -24,6 +25,7 @@ function subscribeToColorScheme(listener) {
 
 /** Connects the React Native preset's mock functions to the controls below. */
 export function resetDevice() {
+  clockSpy?.mockRestore();
   colorScheme = 'light';
   Dimensions.set({ window: PHONE_DIMENSIONS, screen: PHONE_DIMENSIONS });
   useColorScheme.mockImplementation(() =>
@@ -50,4 +52,9 @@ export function setAppState(appState) {
 /** Delivers a deep link to the running app. */
 export function openDeepLink(url) {
   emitEvent(linkListeners, { url });
+}
+
+/** Moves `Date.now` forward for the rest of the test. Timers and the emulators keep real time. */
+export function advanceDeviceClock(offsetMs) {
+  clockSpy = jest.spyOn(Date, 'now').mockImplementation(() => new Date().getTime() + offsetMs);
 }
