@@ -13,16 +13,25 @@ const pendingActionSchema = z.discriminatedUnion('type', [
 /** The action that a guest started, which resumes after sign-in. */
 export type PendingAction = z.infer<typeof pendingActionSchema>;
 
+const emailRequestSchema = z.object({
+  email: z.string(),
+  verifier: z.string(),
+  requestedAt: z.number(),
+});
+/** The latest sign-in mail. It is persisted, since the app can be closed while the mail is read. */
+export type EmailRequest = z.infer<typeof emailRequestSchema>;
+
 const sessionSchema = z.object({
   /** Null for a guest. */
   profile: userSchema.nullable(),
   pendingAction: pendingActionSchema.nullable(),
+  emailRequest: emailRequestSchema.nullable().default(null),
 });
 type SessionState = z.infer<typeof sessionSchema>;
 
 export const sessionCacheFormat: CacheFormat<SessionState> = { version: 1, schema: sessionSchema };
 
-const initialState: SessionState = { profile: null, pendingAction: null };
+const initialState: SessionState = { profile: null, pendingAction: null, emailRequest: null };
 
 export const sessionSlice = createSlice({
   name: 'session',
@@ -30,9 +39,18 @@ export const sessionSlice = createSlice({
   reducers: {
     setProfile(state, { payload }: PayloadAction<User>) {
       state.profile = payload;
+      state.emailRequest = null;
     },
     setPendingAction(state, { payload }: PayloadAction<PendingAction | null>) {
       state.pendingAction = payload;
+    },
+    /** Replaces an abandoned pending action. An invite is kept, since its link may be gone. */
+    beginSignIn(state, { payload }: PayloadAction<PendingAction | undefined>) {
+      const pendingInvite = state.pendingAction?.type === 'joinPool' ? state.pendingAction : null;
+      state.pendingAction = payload ?? pendingInvite;
+    },
+    setEmailRequest(state, { payload }: PayloadAction<EmailRequest | null>) {
+      state.emailRequest = payload;
     },
     /** Dispatched when a signed-in user signs out. Every slice with user data resets on it. */
     clearSession: () => initialState,
@@ -41,8 +59,11 @@ export const sessionSlice = createSlice({
     selectProfile: (state) => state.profile,
     selectUserId: (state) => state.profile?.id ?? null,
     selectPendingAction: (state) => state.pendingAction,
+    selectEmailRequest: (state) => state.emailRequest,
   },
 });
 
-export const { setProfile, setPendingAction, clearSession } = sessionSlice.actions;
-export const { selectProfile, selectUserId, selectPendingAction } = sessionSlice.selectors;
+export const { setProfile, setPendingAction, beginSignIn, setEmailRequest, clearSession } =
+  sessionSlice.actions;
+export const { selectProfile, selectUserId, selectPendingAction, selectEmailRequest } =
+  sessionSlice.selectors;
