@@ -1,5 +1,6 @@
 import type { TournamentServices } from '../../../functions/src/tournament/createTournamentFunctions';
+import { replayFeed } from '../../replay/replayFeed';
 
-export function createDevTournamentServices(): Omit<TournamentServices, 'taskQueue'> {
-  return {};
+export function createDevTournamentServices(): TournamentServices {
+  return { tournamentFeed: replayFeed };
 }

@@ -1,11 +1,18 @@
+import { onSchedule } from 'firebase-functions/scheduler';
+
 import type { FunctionGroup } from '../shared/functionGroup';
-import type { TaskQueue } from '../shared/taskQueue';
+import { runScheduledRefresh } from './scheduledRefresh';
+import type { TournamentFeed } from './TournamentFeed';
 
 export interface TournamentServices {
-  taskQueue: TaskQueue;
+  tournamentFeed: TournamentFeed;
 }
 
-export function createTournamentFunctions(services: TournamentServices): FunctionGroup {
-  void services;
-  return {};
+export function createTournamentFunctions({ tournamentFeed }: TournamentServices): FunctionGroup {
+  return {
+    refreshTournament: onSchedule(
+      { schedule: '* * * * *', timeoutSeconds: 120, memory: '512MiB' },
+      ({ scheduleTime }) => runScheduledRefresh(tournamentFeed, Date.parse(scheduleTime)),
+    ),
+  };
 }

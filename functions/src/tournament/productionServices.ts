@@ -1,5 +1,17 @@
+import { once } from 'es-toolkit';
+import { defineString } from 'firebase-functions/params';
+
+import { registerStartupCheck } from '../shared/startupChecks';
+import { createConfiguredTournamentFeed } from './configuredTournamentFeed';
 import type { TournamentServices } from './createTournamentFunctions';
 
-export function createTournamentServices(): Omit<TournamentServices, 'taskQueue'> {
-  return {};
+const feedUrl = defineString('TOURNAMENT_FEED_URL', {
+  default: '',
+  description: 'HTTPS URL of the tournament feed. Leave empty to publish the final results.',
+});
+
+export function createTournamentServices(): TournamentServices {
+  const getFeed = once(() => createConfiguredTournamentFeed(feedUrl.value()));
+  registerStartupCheck(getFeed);
+  return { tournamentFeed: { fetchDocument: () => getFeed().fetchDocument() } };
 }

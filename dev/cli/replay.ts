@@ -1,0 +1,14 @@
+import { advanceReplay } from '../replay/advanceReplay';
+import { readReplayState } from '../replay/replayState';
+import { assertEmulatorsRunning, connectToEmulators } from './emulatorAdmin';
+import { parseReplayOptions } from './options';
+import { runCommand } from './runCommand';
+
+runCommand(async () => {
+  const { minuteCount } = parseReplayOptions(process.argv.slice(2));
+  await assertEmulatorsRunning();
+  connectToEmulators();
+  await advanceReplay(minuteCount);
+  const { shiftMs } = await readReplayState();
+  console.log(`The replay is at ${new Date(Date.now() - shiftMs).toISOString()}`);
+});
