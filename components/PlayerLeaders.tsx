@@ -14,23 +14,23 @@ import { useTeamName } from '../hooks/useTeamName';
 import { describePlayerTotals } from '../lib/i18n/playerTotals';
 import { selectPlayers } from '../store/tournament';
 import { AppText } from './AppText';
-import { BookingIcon } from './BookingIcon';
 import { EmptyState } from './EmptyState';
+import { EventIcon } from './EventIcon';
 import { Flag } from './Flag';
 import { ListCard } from './ListCard';
 import { ListRow } from './ListRow';
 import { RankBadge } from './RankBadge';
 
 interface BookingCountProps {
-  color: 'yellow' | 'red';
+  type: 'YELLOW' | 'RED';
   count: number;
 }
 
-function BookingCount({ color, count }: BookingCountProps): ReactElement | null {
+function BookingCount({ type, count }: BookingCountProps): ReactElement | null {
   if (count === 0) return null;
   return (
     <View style={styles.bookingCount}>
-      <BookingIcon color={color} />
+      <EventIcon type={type} />
       <AppText variant="rowValue">{count}</AppText>
     </View>
   );
@@ -64,8 +64,8 @@ function LeaderRow({ player, rank, statistic }: LeaderRowProps): ReactElement {
       trailing={
         statistic === 'cards' ? (
           <>
-            <BookingCount color="red" count={red} />
-            <BookingCount color="yellow" count={yellow} />
+            <BookingCount type="RED" count={red} />
+            <BookingCount type="YELLOW" count={yellow} />
           </>
         ) : (
           <AppText variant="rowValue">{player[statistic]}</AppText>
