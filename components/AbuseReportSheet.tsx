@@ -1,13 +1,48 @@
-// PLACEHOLDER: the owner replaces this file.
-/** Confirms and submits an abuse report. Guests may use it too. */
-export function AbuseReportSheet(props: {
-  subject: {
-    kind: 'DISPLAY_NAME' | 'POOL_NAME' | 'AI_ANSWER' | 'AI_REPORT';
-    targetId: string;
-    text: string;
-  };
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { RADIUS, SPACING } from '../constants/theme';
+import type { AbuseReportRequest } from '../domain/moderation/abuseReport';
+import { useServices } from '../hooks/useServices';
+import { useTheme } from '../hooks/useTheme';
+import { useToast } from '../hooks/useToast';
+import { submitAbuseReport } from '../lib/api/moderation';
+import { AppText } from './AppText';
+import { ConfirmationSheet } from './ConfirmationSheet';
+
+interface AbuseReportSheetProps {
+  subject: AbuseReportRequest;
   onClose(): void;
-}): null {
-  void props;
-  return null;
 }
+
+/** Confirms and submits an abuse report. Guests may use it too. */
+export function AbuseReportSheet({ subject, onClose }: AbuseReportSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { firebase } = useServices();
+  const { showSuccess } = useToast();
+
+  async function submitReport(): Promise<void> {
+    await submitAbuseReport(firebase, subject);
+    showSuccess(t('moderation.submitted'));
+  }
+
+  return (
+    <ConfirmationSheet
+      title={t(`moderation.titles.${subject.kind}`)}
+      message={t('moderation.message')}
+      confirmLabel={t('moderation.submit')}
+      onConfirm={submitReport}
+      onClose={onClose}
+    >
+      <View style={[styles.excerpt, { backgroundColor: colors.surfaceVariant }]}>
+        <AppText variant="rowLabel" numberOfLines={3}>
+          {subject.text}
+        </AppText>
+      </View>
+    </ConfirmationSheet>
+  );
+}
+
+const styles = StyleSheet.create({ excerpt: { padding: SPACING.md, borderRadius: RADIUS.row } });
