@@ -15,7 +15,7 @@ export const emailAddressSchema = z
   .max(MAX_EMAIL_ADDRESS_LENGTH)
   .pipe(z.email());
 
-export const signInCodeSchema = z.string().length(SIGN_IN_CODE_LENGTH).regex(/^\d+$/);
+const signInCodeSchema = z.string().length(SIGN_IN_CODE_LENGTH).regex(/^\d+$/);
 
 /** A link token or a verifier: 32 random bytes in hexadecimal. */
 export const signInSecretSchema = z.string().regex(/^[0-9a-f]{64}$/);

@@ -1,0 +1,11 @@
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+const MIN_REGULAR_HEIGHT = 720;
+
+/** True when a full-size logo would push the content below the sign-in buttons. */
+export function useIsShortLayout(): boolean {
+  const { height, fontScale } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  return (height - insets.top - insets.bottom) / fontScale < MIN_REGULAR_HEIGHT;
+}
