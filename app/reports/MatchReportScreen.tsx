@@ -1,4 +1,76 @@
-// PLACEHOLDER: the owner replaces this file.
-export function MatchReportScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '../../components/EmptyState';
+import { FormCard } from '../../components/FormCard';
+import { Header } from '../../components/Header';
+import { NotFoundScreen } from '../../components/NotFoundScreen';
+import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
+import { reportKindSchema, type ReportKind } from '../../domain/reports/aiReport';
+import type { Match } from '../../domain/tournament/match';
+import { useIsPremium } from '../../hooks/useIsPremium';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectMatch } from '../../store/tournament';
+import type { StackScreenProps } from '../navigation/routes';
+import { ForecastCard } from './ForecastCard';
+import { AverageFiguresCard, MatchFiguresCard } from './KeyFiguresCard';
+import { PremiumBadge } from './PremiumBadge';
+import { ReportScoreCard } from './ReportScoreCard';
+import { ReportSection } from './ReportSection';
+
+function PremiumContent({ match, kind }: { match: Match; kind: ReportKind }): ReactElement {
+  if (kind === 'PREMATCH') {
+    return (
+      <>
+        <ForecastCard match={match} />
+        <ReportSection match={match} kind={kind} />
+        <AverageFiguresCard match={match} />
+        <FormCard match={match} />
+      </>
+    );
+  }
+  return (
+    <>
+      <ReportSection match={match} kind={kind} />
+      <MatchFiguresCard match={match} />
+      <ForecastCard match={match} />
+      <FormCard match={match} />
+    </>
+  );
+}
+
+export function MatchReportScreen({
+  route,
+  navigation,
+}: StackScreenProps<'MatchReport'>): ReactElement {
+  const { t } = useTranslation();
+  const isPremium = useIsPremium();
+  const match = useAppSelector((state) => selectMatch(state, route.params.matchId));
+  // A deep link can carry any string as `kind`.
+  const kind = reportKindSchema.safeParse(route.params.kind).data;
+  if (!match || !kind) return <NotFoundScreen />;
+
+  return (
+    <Screen header={<Header title={t(`reports.titles.${kind}`)} action={<PremiumBadge />} />}>
+      <ScrollContent>
+        <ReportScoreCard match={match} />
+        {isPremium ? (
+          <PremiumContent match={match} kind={kind} />
+        ) : (
+          <EmptyState
+            illustration="diamond"
+            title={t(`reports.locked.titles.${kind}`)}
+            message={t(`reports.locked.messages.${kind}`)}
+            action={{
+              label: t('reports.locked.action'),
+              accent: 'pools',
+              // The Premium screen replaces itself with this one after a purchase.
+              onPress: () => navigation.replace('Premium', { matchId: match.id, kind }),
+            }}
+          />
+        )}
+      </ScrollContent>
+    </Screen>
+  );
 }

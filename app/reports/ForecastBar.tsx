@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { ACCENT_FILLS, RADIUS, SIDE_ACCENTS, SPACING } from '../../constants/theme';
+import type { OutcomeProbabilities } from '../../domain/forecast/forecast';
+import type { Match } from '../../domain/tournament/match';
+import { useTeamName } from '../../hooks/useTeamName';
+import { useTheme } from '../../hooks/useTheme';
+
+const BAR_HEIGHT = 12;
+
+interface ForecastBarProps {
+  match: Match;
+  probabilities: OutcomeProbabilities;
+}
+
+/** The three outcomes as percentages over one segmented bar. */
+export function ForecastBar({ match, probabilities }: ForecastBarProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const homeName = useTeamName(match.homeTeamId);
+  const awayName = useTeamName(match.awayTeamId);
+  const homePercent = Math.round(100 * probabilities.homeWinProbability);
+  const awayPercent = Math.round(100 * probabilities.awayWinProbability);
+  const outcomes = [
+    {
+      label: homeName,
+      percent: homePercent,
+      align: 'left',
+      color: SIDE_ACCENTS.home,
+      fill: ACCENT_FILLS[SIDE_ACCENTS.home],
+    },
+    {
+      label: t('common.results.DRAW'),
+      // The draw absorbs the rounding error, so that the percentages sum to 100.
+      percent: 100 - homePercent - awayPercent,
+      align: 'center',
+      color: 'textSecondary',
+      fill: colors.outline,
+    },
+    {
+      label: awayName,
+      percent: awayPercent,
+      align: 'right',
+      color: SIDE_ACCENTS.away,
+      fill: ACCENT_FILLS[SIDE_ACCENTS.away],
+    },
+  ] as const;
+  const description = outcomes.map(({ label, percent }) => `${label} ${percent}%`).join(', ');
+
+  return (
+    <View accessible role="img" aria-label={description} style={styles.chart}>
+      <View style={styles.row}>
+        {outcomes.map(({ label, percent, align, color }) => (
+          <View key={align} style={styles.outcome}>
+            <AppText variant="screenTitle" color={color} align={align}>
+              {percent}%
+            </AppText>
+            <AppText variant="caption" color="textSecondary" align={align}>
+              {label}
+            </AppText>
+          </View>
+        ))}
+      </View>
+      <View style={styles.row}>
+        {outcomes.map(({ percent, align, fill }) => (
+          <View
+            key={align}
+            style={[styles.segment, { flexGrow: percent, backgroundColor: fill }]}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { gap: SPACING.sm },
+  row: { flexDirection: 'row', gap: SPACING.xs },
+  outcome: { flex: 1 },
+  segment: { flexBasis: 0, minWidth: BAR_HEIGHT, height: BAR_HEIGHT, borderRadius: RADIUS.pill },
+});

@@ -1,0 +1,45 @@
+import { useId, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { KickoffDay } from '../../components/KickoffDay';
+import { Scoreboard } from '../../components/Scoreboard';
+import { ACCENT_GRADIENTS } from '../../constants/theme';
+import type { Match } from '../../domain/tournament/match';
+import { useMeasuredSize } from '../../hooks/useMeasuredSize';
+import { formatLongStatus, formatStageLabel } from '../../lib/i18n/matchLabels';
+
+/** The scoreboard on a gradient in the colour of AI content. */
+export function ReportScoreCard({ match }: { match: Match }): ReactElement {
+  const { t } = useTranslation();
+  const gradientId = useId();
+  const { width, height, onLayout } = useMeasuredSize();
+  const caption = (
+    <AppText variant="caption" color="textMuted" align="center">
+      {formatLongStatus(match, t) ?? <KickoffDay kickoffUtc={match.kickoffUtc} />}
+    </AppText>
+  );
+
+  return (
+    <Card onLayout={onLayout} style={styles.card}>
+      <Svg aria-hidden width={width} height={height} style={StyleSheet.absoluteFill}>
+        <Defs>
+          <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
+            <Stop offset={0} stopColor={ACCENT_GRADIENTS.assistant.end} stopOpacity={0.3} />
+            <Stop offset={1} stopColor={ACCENT_GRADIENTS.assistant.end} stopOpacity={0} />
+          </LinearGradient>
+        </Defs>
+        <Rect width={width} height={height} fill={`url(#${gradientId})`} />
+      </Svg>
+      <AppText variant="label" color="textSecondary" align="center">
+        {formatStageLabel(match, t)} · {match.city}
+      </AppText>
+      <Scoreboard match={match} caption={caption} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { overflow: 'hidden' } });

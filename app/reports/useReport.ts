@@ -1,0 +1,30 @@
+import { useCallback } from 'react';
+
+import {
+  getReportId,
+  getSourceKey,
+  type AiReport,
+  type ReportKind,
+} from '../../domain/reports/aiReport';
+import type { Match } from '../../domain/tournament/match';
+import { useServices } from '../../hooks/useServices';
+import { useAppSelector } from '../../hooks/useStore';
+import { useSubscription, type Subscribe, type Subscription } from '../../hooks/useSubscription';
+import { subscribeToReport } from '../../lib/api/reports';
+import { selectLanguage } from '../../store/settings';
+
+/** Requires Premium. `data` is null while the report in the app's language is missing or obsolete. */
+export function useReport(match: Match, kind: ReportKind): Subscription<AiReport | null> {
+  const { firebase } = useServices();
+  const language = useAppSelector(selectLanguage);
+  const reportId = getReportId({ matchId: match.id, kind, language });
+  const subscription = useSubscription(
+    useCallback<Subscribe<AiReport | null>>(
+      (observer) => subscribeToReport(firebase, reportId, observer),
+      [firebase, reportId],
+    ),
+  );
+  const { data: report } = subscription;
+  const isObsolete = report && report.sourceKey !== getSourceKey(match, kind);
+  return isObsolete ? { ...subscription, data: null } : subscription;
+}
