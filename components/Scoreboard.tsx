@@ -3,18 +3,20 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../constants/theme';
-import { getTeamId, SIDES, type Match, type Side } from '../domain/tournament/match';
+import { getTeamId, isMatchInPlay, SIDES, type Match, type Side } from '../domain/tournament/match';
 import { useScoreText } from '../hooks/useScoreText';
 import { useTeamName } from '../hooks/useTeamName';
 import { formatScorerLines } from '../lib/i18n/goalLabels';
-import { formatSlotLabel } from '../lib/i18n/matchLabels';
+import { formatLongStatus, formatSlotLabel } from '../lib/i18n/matchLabels';
 import { AppText } from './AppText';
 import { Flag } from './Flag';
+import { KickoffDay } from './KickoffDay';
+import { LiveIndicator } from './LiveIndicator';
 import { SpringPressable } from './SpringPressable';
 
 interface ScoreboardProps {
   match: Match;
-  /** Shown under the score. */
+  /** Shown under the score. The default is the status or the day of kickoff. */
   caption?: ReactNode;
   onTeamPress?(teamId: string): void;
 }
@@ -42,6 +44,17 @@ function TeamColumn({ match, side, onTeamPress }: ScoreboardProps & { side: Side
     <SpringPressable aria-label={teamName} onPress={() => onTeamPress(teamId)} style={styles.team}>
       {content}
     </SpringPressable>
+  );
+}
+
+function StatusCaption({ match }: { match: Match }): ReactElement {
+  const { t } = useTranslation();
+  const status = formatLongStatus(match, t);
+  if (status !== null && isMatchInPlay(match)) return <LiveIndicator label={status} />;
+  return (
+    <AppText variant="caption" color="textMuted" align="center">
+      {status ?? <KickoffDay kickoffUtc={match.kickoffUtc} />}
+    </AppText>
   );
 }
 
@@ -75,7 +88,7 @@ export function Scoreboard({ match, caption, onTeamPress }: ScoreboardProps): Re
           <AppText variant="score" numberOfLines={1} adjustsFontSizeToFit>
             {scoreText}
           </AppText>
-          {caption}
+          {caption ?? <StatusCaption match={match} />}
         </View>
         <TeamColumn match={match} side="away" onTeamPress={onTeamPress} />
       </View>

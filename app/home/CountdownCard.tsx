@@ -48,20 +48,12 @@ function Countdown({ kickoffUtc }: { kickoffUtc: number }): ReactElement {
 export function CountdownCard({ openingMatch }: { openingMatch: Match }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatShortDate } = useFormatters();
   return (
     <Card>
       <AppText role="heading" variant="label" color="primary" align="center" style={styles.title}>
         {t('home.countdown.title')}
       </AppText>
-      <Scoreboard
-        match={openingMatch}
-        caption={
-          <AppText variant="caption" color="textMuted">
-            {formatShortDate(openingMatch.kickoffUtc)}
-          </AppText>
-        }
-      />
+      <Scoreboard match={openingMatch} />
       <Countdown kickoffUtc={openingMatch.kickoffUtc} />
       <Button
         label={t('home.countdown.openMatch')}

@@ -12,7 +12,7 @@ const LIVE_FIELDS = { status: 'LIVE', minute: 10, homeGoals: 1, awayGoals: 0 };
 
 async function renderSyncedLiveMatch() {
   await seedMatch(LIVE_FIELDS);
-  await seedFeedStatus();
+  await seedFeedStatus({ datasetId: 'test' });
   const services = await renderApp();
   await screen.findByLabelText(/^Mexico 1, South Africa 0/);
   return services;

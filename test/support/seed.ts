@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { getFirestore } from 'firebase-admin/firestore';
 
 import { encodeDocument } from '../../functions/src/shared/documents';
@@ -25,7 +27,8 @@ export async function readFields(path) {
 /** Starts the app's sync. Each seeded tournament collection then replaces the bundled one. */
 export function seedFeedStatus(overrides) {
   return seedDocument('feedStatus/current', {
-    datasetId: 'test',
+    // A warm function instance caches the tournament until the dataset id changes.
+    datasetId: randomUUID(),
     hasRefreshFailed: false,
     updatedAt: Date.now(),
     ...overrides,

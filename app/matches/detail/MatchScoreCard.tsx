@@ -7,24 +7,10 @@ import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { GoalOverlay } from '../../../components/GoalOverlay';
-import { KickoffDay } from '../../../components/KickoffDay';
-import { LiveIndicator } from '../../../components/LiveIndicator';
 import { Scoreboard } from '../../../components/Scoreboard';
 import { SPACING } from '../../../constants/theme';
-import { formatScore, isMatchInPlay, type Match } from '../../../domain/tournament/match';
-import { formatLongStatus } from '../../../lib/i18n/matchLabels';
+import { formatScore, type Match } from '../../../domain/tournament/match';
 import { MatchReportButton } from '../../reports/MatchReportButton';
-
-function StatusCaption({ match }: { match: Match }): ReactElement {
-  const { t } = useTranslation();
-  const status = formatLongStatus(match, t);
-  if (status !== null && isMatchInPlay(match)) return <LiveIndicator label={status} />;
-  return (
-    <AppText variant="caption" color="textMuted" align="center">
-      {status ?? <KickoffDay kickoffUtc={match.kickoffUtc} />}
-    </AppText>
-  );
-}
 
 export function MatchScoreCard({ match }: { match: Match }): ReactElement {
   const { t } = useTranslation();
@@ -41,11 +27,7 @@ export function MatchScoreCard({ match }: { match: Match }): ReactElement {
 
   return (
     <Card>
-      <Scoreboard
-        match={match}
-        caption={<StatusCaption match={match} />}
-        onTeamPress={(teamId) => navigation.navigate('Team', { teamId })}
-      />
+      <Scoreboard match={match} onTeamPress={(teamId) => navigation.navigate('Team', { teamId })} />
       <AppText variant="label" color="textMuted" align="center">
         {hasExtraTime && regulationScore
           ? t('matches.regulationScoreAndVenue', { score: formatScore(regulationScore), venue })

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { EventIcon } from '../../../components/EventIcon';
 import { AppText } from '../../../components/AppText';
 import { SpringPressable } from '../../../components/SpringPressable';
 import { RADIUS, SPACING } from '../../../constants/theme';
@@ -11,7 +12,6 @@ import type { Side } from '../../../domain/tournament/match';
 import type { MatchEvent } from '../../../domain/tournament/matchEvent';
 import type { Player } from '../../../domain/tournament/player';
 import { useTheme } from '../../../hooks/useTheme';
-import { EventIcon } from '../timeline/EventIcon';
 import { ShirtNumber } from './ShirtNumber';
 
 interface PitchPlayerProps {

@@ -7,7 +7,7 @@ import { OptionSheet } from '../../../components/OptionSheet';
 import { EMPTY_MATCH_FILTER, type MatchFilter } from '../../../domain/schedule/matchFilter';
 import { STAGES } from '../../../domain/tournament/match';
 import { useAppSelector } from '../../../hooks/useStore';
-import { selectTeams } from '../../../store/tournament';
+import { selectGroups } from '../../../store/standings';
 
 interface MatchFilterChipsProps {
   filter: MatchFilter;
@@ -16,9 +16,8 @@ interface MatchFilterChipsProps {
 
 export function MatchFilterChips({ filter, onChange }: MatchFilterChipsProps): ReactElement {
   const { t } = useTranslation();
-  const teams = useAppSelector(selectTeams);
+  const groups = useAppSelector(selectGroups);
   const [openSheet, setOpenSheet] = useState<'stage' | 'group' | null>(null);
-  const groups = [...new Set(teams.flatMap((team) => team.group ?? []))].sort();
   const { stage, group, isFollowedOnly } = filter;
 
   return (

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { EventIcon } from '../../../components/EventIcon';
 import { formatScore, type Score } from '../../../domain/tournament/match';
 import {
   formatMatchMinute,
@@ -10,7 +11,6 @@ import {
 import { useAppSelector } from '../../../hooks/useStore';
 import { useTeamName } from '../../../hooks/useTeamName';
 import { selectPlayer } from '../../../store/tournament';
-import { EventIcon } from './EventIcon';
 import { TimelineRow } from './TimelineRow';
 
 interface EventRowProps {
