@@ -23,7 +23,11 @@ export function connectToEmulators(): void {
   initializeApp();
 }
 
-async function sendRequest(emulatorName: EmulatorName, method: string, path: string): Promise<void> {
+async function sendRequest(
+  emulatorName: EmulatorName,
+  method: string,
+  path: string,
+): Promise<void> {
   const url = `http://${getEmulatorAddress(emulatorName)}${path}`;
   const response = await fetch(url, { method }).catch((cause: unknown) => {
     throw new Error(`${url} is unreachable. Start the backend with "npm run dev".`, { cause });

@@ -21,7 +21,11 @@ export function parseDevOptions(args: string[]): DevOptions {
   });
   // Rejects an invalid value before the emulators start.
   parseStartTime(values['start-time'], Date.now());
-  return { startTime: values['start-time'], isBackendOnly: values['backend-only'], isLan: values.lan };
+  return {
+    startTime: values['start-time'],
+    isBackendOnly: values['backend-only'],
+    isLan: values.lan,
+  };
 }
 
 export function parseSeedOptions(args: string[]): { startTime: string } {

@@ -1,0 +1,94 @@
+import { once } from 'node:events';
+import { createServer } from 'node:net';
+
+import { waitForEmulators } from '../../../dev/cli/devProcesses';
+import { assertInstalled, assertPortAvailable } from '../../../dev/cli/prerequisites';
+import { ProcessSupervisor, waitForExit } from '../../../dev/cli/ProcessSupervisor';
+
+const IDLE_SCRIPT = 'setInterval(() => {}, 1000)';
+
+let supervisor;
+
+function startScript(script) {
+  return supervisor.startProcess(process.execPath, ['--eval', script], { stdio: 'pipe' });
+}
+
+beforeEach(() => {
+  supervisor = new ProcessSupervisor();
+  jest.spyOn(console, 'log').mockImplementation();
+});
+
+afterEach(async () => {
+  await supervisor.stopAll();
+  jest.restoreAllMocks();
+});
+
+describe('ProcessSupervisor', () => {
+  it('terminates every running process', async () => {
+    const children = [startScript(IDLE_SCRIPT), startScript(IDLE_SCRIPT)];
+
+    await supervisor.stopAll();
+
+    expect(children.map(({ signalCode }) => signalCode)).toEqual(['SIGTERM', 'SIGTERM']);
+  });
+
+  it('starts no process once it is stopping', async () => {
+    await supervisor.stopAll();
+
+    expect(() => startScript(IDLE_SCRIPT)).toThrow('after stopAll');
+  });
+});
+
+describe('waitForExit', () => {
+  it('rejects with the name and exit code of a failed process', async () => {
+    await expect(waitForExit(startScript('process.exit(3)'), 'Expo')).rejects.toThrow(
+      'Expo exited with code 3',
+    );
+  });
+});
+
+describe('waitForEmulators', () => {
+  it('resolves at the ready message', async () => {
+    const emulators = startScript(`console.log('All emulators ready!'); ${IDLE_SCRIPT}`);
+
+    await expect(waitForEmulators(emulators)).resolves.toBeUndefined();
+  });
+
+  it('rejects when the process exits first', async () => {
+    await expect(waitForEmulators(startScript('process.exit(1)'))).rejects.toThrow(
+      'stopped before they were ready',
+    );
+  });
+
+  it('rejects when the functions fail to load', async () => {
+    const emulators = startScript(
+      `console.log('Failed to load function definition'); ${IDLE_SCRIPT}`,
+    );
+
+    await expect(waitForEmulators(emulators)).rejects.toThrow('could not load dev/functions');
+  });
+});
+
+describe('prerequisites', () => {
+  it('gives the install hint of a missing command', async () => {
+    const prerequisite = {
+      command: 'missing-command',
+      versionArgument: '-v',
+      installHint: 'Install it.',
+    };
+
+    await expect(assertInstalled(prerequisite)).rejects.toThrow(
+      '"missing-command -v" failed. Install it.',
+    );
+  });
+
+  it('names a port that is in use', async () => {
+    const server = createServer().listen(0, '127.0.0.1').unref();
+    await once(server, 'listening');
+    const { port } = server.address();
+
+    await expect(assertPortAvailable(port)).rejects.toThrow(`Port ${port} is in use`);
+
+    server.close();
+  });
+});
