@@ -3,7 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING } from '../constants/theme';
-import type { AbuseReportRequest } from '../domain/moderation/abuseReport';
+import {
+  MAX_REPORTED_TEXT_LENGTH,
+  type AbuseReportRequest,
+} from '../domain/moderation/abuseReport';
 import { useServices } from '../hooks/useServices';
 import { useTheme } from '../hooks/useTheme';
 import { useToast } from '../hooks/useToast';
@@ -24,7 +27,8 @@ export function AbuseReportSheet({ subject, onClose }: AbuseReportSheetProps): R
   const { showSuccess } = useToast();
 
   async function submitReport(): Promise<void> {
-    await submitAbuseReport(firebase, subject);
+    const text = subject.text.slice(0, MAX_REPORTED_TEXT_LENGTH);
+    await submitAbuseReport(firebase, { ...subject, text });
     showSuccess(t('moderation.submitted'));
   }
 

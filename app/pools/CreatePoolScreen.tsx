@@ -1,4 +1,85 @@
-// PLACEHOLDER: the owner replaces this file.
-export function CreatePoolScreen(): null {
-  return null;
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { DiscardChangesGuard } from '../../components/DiscardChangesGuard';
+import { ErrorBanner } from '../../components/ErrorBanner';
+import { Header } from '../../components/Header';
+import { Icon } from '../../components/Icon';
+import { IconTile } from '../../components/IconTile';
+import { ListCard } from '../../components/ListCard';
+import { ListRow } from '../../components/ListRow';
+import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
+import { SectionHeader } from '../../components/SectionHeader';
+import { MAX_POOL_MEMBER_COUNT } from '../../domain/pools/pool';
+import { createPoolRequestSchema, type CreatePoolRequest } from '../../domain/pools/requests';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useServices } from '../../hooks/useServices';
+import { useAppSelector } from '../../hooks/useStore';
+import { createPool } from '../../lib/api/pools';
+import { playSuccessHaptic } from '../../lib/device/haptics';
+import { selectIsOnline } from '../../store/device';
+import { selectUserId } from '../../store/session';
+import type { StackScreenProps } from '../navigation/routes';
+import { PoolNameField } from './forms/PoolNameField';
+import { PredictOnceCard } from './forms/PredictOnceCard';
+import { GuestScreen } from './states/GuestState';
+import { PoolOfflineBanner } from './states/PoolConnectionBanner';
+
+export function CreatePoolScreen({ navigation }: StackScreenProps<'CreatePool'>): ReactElement {
+  const { t } = useTranslation();
+  const { firebase } = useServices();
+  const { runAction, isBusy, errorCode } = useAsyncAction();
+  const userId = useAppSelector(selectUserId);
+  const isOnline = useAppSelector(selectIsOnline);
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(createPoolRequestSchema),
+    defaultValues: { name: '' },
+  });
+
+  async function createAndOpenPool(request: CreatePoolRequest): Promise<void> {
+    const { poolId } = await createPool(firebase, request);
+    playSuccessHaptic();
+    if (navigation.isFocused()) navigation.replace('PoolDetail', { poolId, isNew: true });
+  }
+
+  const submitForm = handleSubmit((request) => {
+    if (isOnline) void runAction(() => createAndOpenPool(request));
+  });
+
+  if (userId === null) return <GuestScreen title={t('pools.create.title')} />;
+  return (
+    <Screen
+      header={<Header title={t('pools.create.title')} />}
+      footer={
+        <Button
+          label={t('pools.create.submit')}
+          accent="pools"
+          isBusy={isBusy}
+          isDisabled={!isOnline}
+          onPress={submitForm}
+        />
+      }
+    >
+      <ScrollContent>
+        {!isOnline && <PoolOfflineBanner />}
+        <PoolNameField control={control} autoFocus onSubmit={submitForm} />
+        <ErrorBanner errorCode={errorCode} />
+        <SectionHeader title={t('pools.create.visibility')} />
+        <ListCard>
+          <ListRow
+            leading={<IconTile icon="lock-closed" accent="pools" />}
+            title={t('pools.create.private')}
+            subtitle={t('pools.create.privateDescription', { max: MAX_POOL_MEMBER_COUNT })}
+            trailing={<Icon name="checkmark-circle" size={22} color="pools" />}
+          />
+        </ListCard>
+        <PredictOnceCard />
+      </ScrollContent>
+      <DiscardChangesGuard hasChanges={formState.isDirty} />
+    </Screen>
+  );
 }

@@ -1,4 +1,88 @@
-// PLACEHOLDER: the owner replaces this file.
-export function JoinPoolScreen(): null {
-  return null;
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { Header } from '../../components/Header';
+import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
+import { DomainError } from '../../domain/errors';
+import { parseInviteCode } from '../../domain/pools/inviteCode';
+import { joinPoolRequestSchema } from '../../domain/pools/requests';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useServices } from '../../hooks/useServices';
+import { useSignInPrompt } from '../../hooks/useSignInPrompt';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { joinPool } from '../../lib/api/pools';
+import { playSuccessHaptic } from '../../lib/device/haptics';
+import { selectIsOnline } from '../../store/device';
+import { selectUserId, setPendingAction } from '../../store/session';
+import type { StackScreenProps } from '../navigation/routes';
+import { InviteCodeField } from './forms/InviteCodeField';
+import { PredictOnceCard } from './forms/PredictOnceCard';
+import { PoolOfflineBanner } from './states/PoolConnectionBanner';
+
+export function JoinPoolScreen({ navigation, route }: StackScreenProps<'JoinPool'>): ReactElement {
+  const { t } = useTranslation();
+  const { firebase } = useServices();
+  const dispatch = useAppDispatch();
+  const promptSignIn = useSignInPrompt();
+  const { runAction, isBusy, errorCode, clearError } = useAsyncAction();
+  const isGuest = useAppSelector(selectUserId) === null;
+  const isOnline = useAppSelector(selectIsOnline);
+  const linkText = route.params?.code ?? '';
+  const linkedCode = parseInviteCode(linkText);
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(joinPoolRequestSchema),
+    values: { code: linkedCode ?? linkText },
+  });
+
+  // A guest may close the app, or sign in from another screen, before pressing the button.
+  useEffect(() => {
+    if (isGuest && linkedCode) dispatch(setPendingAction({ type: 'joinPool', code: linkedCode }));
+  }, [dispatch, isGuest, linkedCode]);
+
+  async function joinAndOpenPool(text: string): Promise<void> {
+    const code = parseInviteCode(text);
+    if (code === null) throw new DomainError('INVITE_CODE_NOT_FOUND', 'text holds no invite code');
+    if (isGuest) {
+      promptSignIn({ type: 'joinPool', code });
+      return;
+    }
+    const { poolId } = await joinPool(firebase, { code });
+    playSuccessHaptic();
+    if (navigation.isFocused()) navigation.replace('PoolDetail', { poolId });
+  }
+
+  const submitForm = handleSubmit(({ code }) => {
+    if (isOnline) void runAction(() => joinAndOpenPool(code));
+  });
+
+  return (
+    <Screen
+      header={<Header title={t('pools.join.title')} />}
+      footer={
+        <Button
+          label={t(isGuest ? 'pools.join.signIn' : 'pools.join.submit')}
+          accent="pools"
+          isBusy={isBusy}
+          isDisabled={!isOnline}
+          onPress={submitForm}
+        />
+      }
+    >
+      <ScrollContent>
+        {!isOnline && <PoolOfflineBanner />}
+        <InviteCodeField
+          control={control}
+          autoFocus={linkedCode === null}
+          errorMessage={errorCode === null ? undefined : t(`errors.${errorCode}`)}
+          onChange={clearError}
+          onSubmit={submitForm}
+        />
+        <PredictOnceCard />
+      </ScrollContent>
+    </Screen>
+  );
 }

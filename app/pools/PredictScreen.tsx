@@ -1,4 +1,76 @@
-// PLACEHOLDER: the owner replaces this file.
-export function PredictScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Header } from '../../components/Header';
+import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { GLOBAL_POOL_ID } from '../../domain/pools/pool';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectAllPoolIds } from '../../store/pools';
+import { selectUserId } from '../../store/session';
+import type { StackScreenProps } from '../navigation/routes';
+import { useMembership } from './hooks/useMembers';
+import { PoolPicker } from './predictions/PoolPicker';
+import { UpcomingPredictions } from './predictions/UpcomingPredictions';
+import { MemberResults } from './results/MemberResults';
+import { GuestScreen } from './states/GuestState';
+import { PoolConnectionBanner } from './states/PoolConnectionBanner';
+import { SubscriptionFallback } from './states/SubscriptionFallback';
+
+const VIEWS = ['upcoming', 'results'] as const;
+
+function OwnResults({ poolId, userId }: { poolId: string; userId: string }): ReactElement {
+  const subscription = useMembership(poolId, userId);
+  if (subscription.data) return <MemberResults membership={subscription.data} />;
+  return (
+    <ScrollContent>
+      <SubscriptionFallback subscription={subscription} />
+    </ScrollContent>
+  );
+}
+
+export function PredictScreen({ navigation, route }: StackScreenProps<'Predict'>): ReactElement {
+  const { t } = useTranslation();
+  const userId = useAppSelector(selectUserId);
+  const poolIds = useAppSelector(selectAllPoolIds);
+  if (userId === null) return <GuestScreen title={t('predictions.title')} />;
+
+  const isResultsView = route.params?.view === 'results';
+  const selectedPoolId = poolIds.find((poolId) => poolId === route.params?.poolId) ?? null;
+  // Points differ between pools, so results always belong to one.
+  const resultsPoolId = selectedPoolId ?? GLOBAL_POOL_ID;
+  const poolPicker = (
+    <PoolPicker
+      selectedPoolId={isResultsView ? resultsPoolId : selectedPoolId}
+      canSelectAll={!isResultsView}
+      onSelect={(poolId) => navigation.setParams({ poolId: poolId ?? undefined })}
+    />
+  );
+
+  return (
+    <Screen
+      header={
+        <>
+          <Header title={t('predictions.title')} action={poolIds.length > 1 && poolPicker} />
+          <SegmentedControl
+            options={VIEWS.map((value) => ({ value, label: t(`predictions.${value}`) }))}
+            selectedValue={isResultsView ? 'results' : 'upcoming'}
+            onSelect={(view) => navigation.setParams({ view })}
+          />
+          <PoolConnectionBanner />
+        </>
+      }
+    >
+      {isResultsView ? (
+        <OwnResults poolId={resultsPoolId} userId={userId} />
+      ) : (
+        <UpcomingPredictions
+          userId={userId}
+          poolId={selectedPoolId}
+          onShowResults={() => navigation.setParams({ view: 'results' })}
+        />
+      )}
+    </Screen>
+  );
 }

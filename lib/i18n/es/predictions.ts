@@ -1,1 +1,92 @@
-export const predictions = {};
+import type { predictions as english } from '../en/predictions';
+
+export const predictions: typeof english = {
+  title: 'Pronosticar',
+  rules: 'Marcador exacto, 3 puntos; resultado correcto, 1. Solo los 90 minutos.',
+  upcoming: 'Próximos',
+  results: 'Resultados',
+  scope: {
+    all: 'Todas',
+    title: 'Elige una quiniela',
+    label: 'Quiniela: {{name}}',
+  },
+  locksIn: 'Cierra en {{duration}}',
+  stepper: {
+    increase: 'Sumar un gol a {{team}}',
+    decrease: 'Quitar un gol a {{team}}',
+    unset: 'sin pronóstico',
+  },
+  status: {
+    LOADING: 'Cargando…',
+    UNAVAILABLE: 'No se cargó',
+    NONE: 'Sin pronóstico',
+    SAVING: 'Guardando…',
+    QUEUED: 'Aún sin enviar',
+    COMPLETE: 'Guardado',
+    PARTIAL: 'Solo en algunas',
+    CONFLICTING: 'Varía por quiniela',
+    FAILED: 'No se guardó',
+    LOCKED: 'Cerrado',
+  },
+  saveAgain: 'Guardar de nuevo',
+  applyToAll: 'Usar {{score}} en todas',
+  conflict: {
+    title: 'Tus quinielas tienen pronósticos distintos',
+    message:
+      'Esto los reemplaza todos. Para cambiar solo uno, elige su quiniela arriba en Pronosticar.',
+  },
+  failure: {
+    locked: '{{match}} cerró antes de que se guardara tu cambio.',
+    unsaved: 'Tu pronóstico para {{match}} no se guardó.',
+    dismiss: 'Descartar',
+  },
+  prompt: {
+    remaining_one: '{{count}} partido por pronosticar',
+    remaining_other: '{{count}} partidos por pronosticar',
+    nextLock: 'Próximo cierre en {{duration}}',
+    complete: 'Estás al día',
+    title: 'Tus pronósticos',
+    progress: '{{predicted}} de los próximos {{total}} con pronóstico',
+  },
+  noOpenMatches: {
+    title: 'Nada que pronosticar por ahora',
+    message: 'Cada partido se abre cuando se conocen las dos selecciones.',
+  },
+  tournamentOver: {
+    title: 'El torneo terminó',
+    message: 'Mira cómo les fue a tus pronósticos.',
+  },
+  seeResults: 'Ver mis resultados',
+  noResults: {
+    title: 'Aún no hay resultados',
+    message: 'Los puntos aparecerán aquí partido a partido, desde el próximo.',
+  },
+  totals: {
+    points: 'Puntos',
+    exactHits: 'Exactos',
+    outcomeHits: 'Resultados',
+  },
+  ownScore: 'Dijiste {{score}}',
+  memberScore: 'Dijo {{score}}',
+  noPrediction: 'Sin pronóstico',
+  result: {
+    provisional: '{{points}} si termina ahora',
+    exact: '¡Marcador exacto!',
+    outcome: 'Resultado correcto',
+    miss: 'Esta vez no',
+    late: 'Se guardó tras el inicio y no cuenta',
+    cancelled: 'Se canceló, así que no cuenta',
+    afterRegulationTime: '{{points}} a los 90 min',
+  },
+  afterRegulationTime: 'A los 90 min',
+  match: {
+    own: 'Tu pronóstico',
+    friends: 'Pronósticos de tus amigos',
+    undecidedTitle: 'Aún no está abierto',
+    otherMatches: 'Mira tus otros partidos',
+    leaderboard: 'Clasificación',
+    provisional: 'Los puntos son provisionales hasta el final.',
+    hidden: 'Ocultos hasta el inicio, igual que el tuyo.',
+  },
+  regulationTime: '90 min',
+};

@@ -1,1 +1,91 @@
-export const predictions = {};
+import type { predictions as english } from '../en/predictions';
+
+export const predictions: typeof english = {
+  title: 'Palpitar',
+  rules: 'Placar exato vale 3 pontos; resultado certo, 1. Só os 90 minutos.',
+  upcoming: 'Próximos',
+  results: 'Resultados',
+  scope: {
+    all: 'Todos',
+    title: 'Escolha um bolão',
+    label: 'Bolão: {{name}}',
+  },
+  locksIn: 'Fecha em {{duration}}',
+  stepper: {
+    increase: 'Mais um gol para {{team}}',
+    decrease: 'Menos um gol para {{team}}',
+    unset: 'sem palpite',
+  },
+  status: {
+    LOADING: 'Carregando…',
+    UNAVAILABLE: 'Não carregou',
+    NONE: 'Sem palpite',
+    SAVING: 'Salvando…',
+    QUEUED: 'Ainda não enviado',
+    COMPLETE: 'Salvo',
+    PARTIAL: 'Em alguns bolões',
+    CONFLICTING: 'Varia por bolão',
+    FAILED: 'Não foi salvo',
+    LOCKED: 'Fechado',
+  },
+  saveAgain: 'Salvar de novo',
+  applyToAll: 'Usar {{score}} em todos os bolões',
+  conflict: {
+    title: 'Seus bolões têm palpites diferentes',
+    message: 'Isso substitui todos eles. Para mudar só um, escolha o bolão no topo de Palpitar.',
+  },
+  failure: {
+    locked: '{{match}} fechou antes de a sua alteração ser salva.',
+    unsaved: 'Seu palpite para {{match}} não foi salvo.',
+    dismiss: 'Dispensar',
+  },
+  prompt: {
+    remaining_one: '{{count}} jogo sem palpite',
+    remaining_other: '{{count}} jogos sem palpite',
+    nextLock: 'O próximo fecha em {{duration}}',
+    complete: 'Palpites em dia',
+    title: 'Seus palpites',
+    progress: '{{predicted}} dos próximos {{total}} com palpite',
+  },
+  noOpenMatches: {
+    title: 'Nenhum jogo aberto agora',
+    message: 'Cada jogo abre assim que as duas seleções são definidas.',
+  },
+  tournamentOver: {
+    title: 'O torneio terminou',
+    message: 'Veja como foram os seus palpites.',
+  },
+  seeResults: 'Ver meus resultados',
+  noResults: {
+    title: 'Ainda sem resultados',
+    message: 'Os pontos aparecem aqui jogo a jogo, a partir do próximo.',
+  },
+  totals: {
+    points: 'Pontos',
+    exactHits: 'Exatos',
+    outcomeHits: 'Resultados',
+  },
+  ownScore: 'Seu palpite: {{score}}',
+  memberScore: 'Palpite: {{score}}',
+  noPrediction: 'Sem palpite',
+  result: {
+    provisional: '{{points}} se acabar agora',
+    exact: 'Placar exato!',
+    outcome: 'Resultado certo',
+    miss: 'Não foi desta vez',
+    late: 'Salvo após o início, por isso não conta',
+    cancelled: 'Jogo cancelado, por isso não conta',
+    afterRegulationTime: '{{points}} aos 90 min',
+  },
+  afterRegulationTime: 'Aos 90 min',
+  match: {
+    own: 'Seu palpite',
+    friends: 'Palpites dos amigos',
+    undecidedTitle: 'Ainda não abriu',
+    otherMatches: 'Veja seus outros jogos',
+    leaderboard: 'Classificação',
+    provisional: 'Os pontos são provisórios até o fim do jogo.',
+    hidden: 'Ocultos até o início do jogo, assim como o seu.',
+  },
+  regulationTime: '90 min',
+};

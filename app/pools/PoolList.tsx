@@ -1,0 +1,125 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { IconTile } from '../../components/IconTile';
+import { ListCard } from '../../components/ListCard';
+import { ListRow } from '../../components/ListRow';
+import { Skeleton } from '../../components/Skeleton';
+import { RADIUS, SPACING } from '../../constants/theme';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectPrivatePoolIds } from '../../store/pools';
+import { usePoolLeaderboard } from './hooks/usePoolLeaderboard';
+import { RankChangeBadge } from './leaderboard/RankChangeBadge';
+
+// A rank costs one read per member, so the pools beyond this count load on request.
+const COLLAPSED_POOL_COUNT = 5;
+
+function PoolRowSkeleton(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.skeleton}>
+      <Skeleton width={48} height={48} borderRadius={RADIUS.row} />
+      <View style={styles.skeletonText}>
+        <Skeleton width="60%" />
+        <Skeleton width="40%" height={12} />
+      </View>
+    </View>
+  );
+}
+
+function PoolRow({ poolId }: { poolId: string }): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatOrdinal } = useFormatters();
+  const isNarrow = useIsNarrowLayout();
+  const { data: leaderboard, errorCode, retry } = usePoolLeaderboard(poolId);
+
+  if (leaderboard === null) return null;
+  if (leaderboard === undefined) {
+    if (errorCode === null) return <PoolRowSkeleton />;
+    return (
+      <ListRow
+        leading={<IconTile icon="refresh" accent="pools" />}
+        title={t('common.loadFailed')}
+        subtitle={t(`errors.${errorCode}`)}
+        hasChevron={false}
+        onPress={retry}
+      />
+    );
+  }
+
+  const { pool, currentEntries, ownEntry } = leaderboard;
+  const memberCount = t('pools.memberCount', { count: currentEntries.length });
+  const points = t('pools.points', { count: ownEntry.points });
+  const rank = formatOrdinal(ownEntry.rank);
+  return (
+    <ListRow
+      leading={!isNarrow && <IconTile icon="people" accent="pools" />}
+      title={pool.name}
+      subtitle={`${memberCount} · ${points}`}
+      trailing={
+        <View style={styles.rank}>
+          <RankChangeBadge rankChange={ownEntry.rankChange} />
+          <AppText variant="cardTitle">{rank}</AppText>
+        </View>
+      }
+      accessibilityLabel={[pool.name, rank, memberCount, points].join(', ')}
+      onPress={() => navigation.navigate('PoolDetail', { poolId })}
+    />
+  );
+}
+
+/** The user's private pools, with their live rank in each. */
+export function PoolList(): ReactElement {
+  const { t } = useTranslation();
+  const poolIds = useAppSelector(selectPrivatePoolIds);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visiblePoolIds = isExpanded ? poolIds : poolIds.slice(0, COLLAPSED_POOL_COUNT);
+
+  if (poolIds.length === 0) {
+    return (
+      <Card style={styles.emptyCard}>
+        <EmptyState
+          illustration="trophy"
+          title={t('pools.list.emptyTitle')}
+          message={t('pools.list.emptyMessage')}
+        />
+      </Card>
+    );
+  }
+  return (
+    <ListCard>
+      {visiblePoolIds.map((poolId) => (
+        <PoolRow key={poolId} poolId={poolId} />
+      ))}
+      {visiblePoolIds.length < poolIds.length && (
+        <Button
+          label={t('pools.list.showAll', { total: poolIds.length })}
+          variant="link"
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
+    </ListCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  rank: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, marginRight: -SPACING.xs },
+  emptyCard: { padding: 0 },
+  skeleton: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.xs,
+    paddingVertical: SPACING.md,
+  },
+  skeletonText: { flex: 1, gap: SPACING.sm },
+});

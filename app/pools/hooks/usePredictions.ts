@@ -1,0 +1,26 @@
+import { useCallback } from 'react';
+
+import type { Prediction } from '../../../domain/pools/prediction';
+import type { Match } from '../../../domain/tournament/match';
+import { useServices } from '../../../hooks/useServices';
+import type { Subscribe, Subscription } from '../../../hooks/useSubscription';
+import { subscribeToPredictions, type PredictionFilter } from '../../../lib/api/predictions';
+import { useScreenSubscription } from './useScreenSubscription';
+
+/** The predictions for `matches` by one user, in one pool, or both. */
+export function usePredictions(
+  matches: readonly Match[],
+  { userId, poolId }: Omit<PredictionFilter, 'matchIds'>,
+): Subscription<Prediction[]> {
+  const { firebase } = useServices();
+  // A match object changes with each minute of play, which must not restart the listeners.
+  const joinedMatchIds = matches.map(({ id }) => id).join();
+  const subscribe = useCallback<Subscribe<Prediction[]>>(
+    (observer) => {
+      const matchIds = joinedMatchIds === '' ? [] : joinedMatchIds.split(',');
+      return subscribeToPredictions(firebase, { matchIds, userId, poolId }, observer);
+    },
+    [firebase, joinedMatchIds, userId, poolId],
+  );
+  return useScreenSubscription(subscribe);
+}

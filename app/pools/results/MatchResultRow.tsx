@@ -1,0 +1,115 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
+import { SpringPressable } from '../../../components/SpringPressable';
+import { SPACING, type ColorName } from '../../../constants/theme';
+import { computeCurrentPoints } from '../../../domain/pools/provisionalRanking';
+import { isPredictionCounted } from '../../../domain/pools/scoring';
+import { formatScore, isMatchInPlay, type Match } from '../../../domain/tournament/match';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useMatchDescription } from '../../../hooks/useMatchDescription';
+import { useAppSelector } from '../../../hooks/useStore';
+import { formatStageLabel } from '../../../lib/i18n/matchLabels';
+import { selectUserId } from '../../../store/session';
+import { usePredictions } from '../hooks/usePredictions';
+import { formatPredictionResult } from './formatPredictionResult';
+import { MatchScoreline } from './MatchScoreline';
+import { PointsBadge } from './PointsBadge';
+
+interface MatchPointsRowProps {
+  match: Match;
+  points: number | null;
+  /** Replaces the stage under the scoreline. */
+  label?: string;
+  labelColor?: ColorName;
+  /** Replaces the date or status after the label. */
+  note?: string;
+}
+
+/** A match and the points that it earned. Opens the match's Pools tab. */
+export function MatchPointsRow({
+  match,
+  points,
+  label,
+  labelColor = 'textMuted',
+  note,
+}: MatchPointsRowProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatShortDate } = useFormatters();
+  const description = useMatchDescription(match);
+
+  function formatDefaultNote(): string {
+    if (match.status === 'CANCELLED') return t('common.status.cancelled');
+    if (match.hasExtraTime) return t('predictions.afterRegulationTime');
+    if (isMatchInPlay(match)) return t('pools.leaderboard.provisional');
+    return formatShortDate(match.kickoffUtc);
+  }
+
+  const pointsLabel = points === null ? undefined : t('pools.points', { count: points });
+  return (
+    <SpringPressable
+      aria-label={[description, label, note, pointsLabel].filter(Boolean).join(', ')}
+      onPress={() => navigation.navigate('MatchDetail', { matchId: match.id, tab: 'pools' })}
+    >
+      <Card style={styles.card}>
+        <View style={styles.text}>
+          <MatchScoreline match={match} />
+          <AppText variant="caption" color={isMatchInPlay(match) ? 'live' : 'textMuted'}>
+            <AppText variant="label" color={labelColor}>
+              {label ?? formatStageLabel(match, t)}
+            </AppText>
+            {` · ${note ?? formatDefaultNote()}`}
+          </AppText>
+        </View>
+        {points !== null && <PointsBadge points={points} />}
+      </Card>
+    </SpringPressable>
+  );
+}
+
+interface PredictionResultRowProps {
+  match: Match;
+  poolId: string;
+  userId: string;
+  /** Shown until the prediction has loaded. */
+  storedPoints: number | null;
+}
+
+/** A `MatchPointsRow` that loads the member's prediction, so only rendered rows cost a read. */
+export const PredictionResultRow = memo(function PredictionResultRow({
+  match,
+  poolId,
+  userId,
+  storedPoints,
+}: PredictionResultRowProps): ReactElement {
+  const { t } = useTranslation();
+  const isOwn = useAppSelector(selectUserId) === userId;
+  const { data: predictions } = usePredictions([match], { poolId, userId });
+  if (!predictions) return <MatchPointsRow match={match} points={storedPoints} />;
+
+  const [prediction] = predictions;
+  if (!prediction) {
+    return <MatchPointsRow match={match} points={null} label={t('predictions.noPrediction')} />;
+  }
+  const score = formatScore(prediction);
+  const isCounted = isPredictionCounted(prediction, match);
+  return (
+    <MatchPointsRow
+      match={match}
+      points={computeCurrentPoints(prediction, match)}
+      label={t(isOwn ? 'predictions.ownScore' : 'predictions.memberScore', { score })}
+      labelColor="predictions"
+      note={isCounted ? undefined : formatPredictionResult(prediction, match, t)}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', paddingVertical: SPACING.md },
+  text: { flex: 1, gap: SPACING.xs },
+});
