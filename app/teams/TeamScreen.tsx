@@ -1,4 +1,61 @@
-// PLACEHOLDER: the owner replaces this file.
-export function TeamScreen(): null {
-  return null;
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { ConnectionBanner } from '../../components/ConnectionBanner';
+import { Header } from '../../components/Header';
+import { NotFoundScreen } from '../../components/NotFoundScreen';
+import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { MIN_TOUCH_SIZE } from '../../constants/theme';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectTeam } from '../../store/tournament';
+import { FollowButton } from '../favourites/FollowButton';
+import type { StackScreenProps } from '../navigation/routes';
+import { TeamMatchesTab } from './TeamMatchesTab';
+import { TeamSquadTab } from './TeamSquadTab';
+import { TeamStatsTab } from './TeamStatsTab';
+import { TeamSummaryCard } from './TeamSummaryCard';
+
+const TABS = ['matches', 'squad', 'stats'] as const;
+type TeamTab = (typeof TABS)[number];
+
+export function TeamScreen({ route }: StackScreenProps<'Team'>): ReactElement {
+  const { t } = useTranslation();
+  const team = useAppSelector((state) => selectTeam(state, route.params.teamId));
+  const [tab, setTab] = useState<TeamTab>('matches');
+  if (!team) return <NotFoundScreen />;
+
+  const followButton = (
+    <FollowButton
+      target={{ targetType: 'TEAM', targetId: team.id, teamId: team.id }}
+      style={styles.followButton}
+    />
+  );
+
+  return (
+    <Screen
+      header={
+        <>
+          <Header action={followButton} />
+          <ConnectionBanner />
+        </>
+      }
+    >
+      <ScrollContent>
+        <TeamSummaryCard team={team} />
+        <SegmentedControl<TeamTab>
+          options={TABS.map((value) => ({ value, label: t(`teams.tabs.${value}`) }))}
+          selectedValue={tab}
+          onSelect={setTab}
+        />
+        {tab === 'matches' && <TeamMatchesTab team={team} />}
+        {tab === 'squad' && <TeamSquadTab teamId={team.id} />}
+        {tab === 'stats' && <TeamStatsTab averageStats={team.averageStats} />}
+      </ScrollContent>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({ followButton: { minHeight: MIN_TOUCH_SIZE } });

@@ -77,7 +77,7 @@ function findItems<Item>(entries: SearchEntry<Item>[], matchers: EntryMatcher[])
 }
 
 /** Ignores case, accents and word order. Results are ordered by relevance. */
-export function searchIndex(index: SearchIndex, query: string): SearchResults {
+export function querySearchIndex(index: SearchIndex, query: string): SearchResults {
   const normalizedQuery = normalizeSearchText(query);
   if (normalizedQuery === '') return { teams: [], players: [] };
   const matchers = createMatchers(normalizedQuery.split(' '));

@@ -8,8 +8,7 @@ import {
   THIRD_PLACED_QUALIFIER_COUNT,
 } from './thirdPlacedTeams';
 
-export const QUALIFICATION_ZONES = ['QUALIFYING', 'CONDITIONAL'] as const;
-export type QualificationZone = (typeof QUALIFICATION_ZONES)[number];
+export type QualificationZone = 'QUALIFYING' | 'CONDITIONAL';
 
 /**
  * Maps each team id to the zone of its current rank; a team outside both zones has no entry. Third

@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Flag } from '../../../components/Flag';
+import {
+  getRunningScore,
+  getTeamId,
+  isMatchInPlay,
+  type Match,
+  type Side,
+} from '../../../domain/tournament/match';
+import { useAppSelector } from '../../../hooks/useStore';
+import { useTeamName } from '../../../hooks/useTeamName';
+import { formatSlotLabel } from '../../../lib/i18n/matchLabels';
+import { selectTeam } from '../../../store/tournament';
+import { BracketText } from './BracketText';
+
+function UndecidedSide({ slot }: { slot: string | null }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.undecidedSide}>
+      <BracketText variant="caption" color="textSecondary" style={styles.tightLine}>
+        {t('common.toBeDecided')}
+      </BracketText>
+      {slot !== null && (
+        <BracketText variant="caption" color="textMuted" style={[styles.tightLine, styles.origin]}>
+          {formatSlotLabel(slot, t)}
+        </BracketText>
+      )}
+    </View>
+  );
+}
+
+interface BracketSideProps {
+  match: Match;
+  side: Side;
+  isCompact: boolean;
+}
+
+export function BracketSide({ match, side, isCompact }: BracketSideProps): ReactElement {
+  const teamId = getTeamId(match, side);
+  const teamName = useTeamName(teamId);
+  const teamCode = useAppSelector((state) => selectTeam(state, teamId)?.code);
+  if (teamId === null) {
+    return <UndecidedSide slot={side === 'home' ? match.homeSlot : match.awaySlot} />;
+  }
+
+  const score = getRunningScore(match);
+  const hasLost = match.winnerTeamId !== null && match.winnerTeamId !== teamId;
+  const color = hasLost ? 'textMuted' : 'textPrimary';
+  return (
+    <View style={styles.side}>
+      <Flag teamId={teamId} width={20} />
+      <BracketText
+        variant="label"
+        color={color}
+        numberOfLines={isCompact ? 1 : 2}
+        style={[styles.tightLine, styles.teamName]}
+      >
+        {isCompact ? teamCode : teamName}
+      </BracketText>
+      {score && (
+        <BracketText variant="rowTitle" color={isMatchInPlay(match) ? 'live' : color}>
+          {score[side]}
+        </BracketText>
+      )}
+      {match.shootoutScore && (
+        <BracketText variant="caption" color={color}>
+          {`(${match.shootoutScore[side]})`}
+        </BracketText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  side: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 1 },
+  undecidedSide: { flex: 1, justifyContent: 'center' },
+  tightLine: { lineHeight: 15 },
+  origin: { fontWeight: '400' },
+  teamName: { flex: 1, marginLeft: 5 },
+});

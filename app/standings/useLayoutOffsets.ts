@@ -1,0 +1,19 @@
+import { useState } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
+
+interface LayoutOffsets {
+  offsetsByKey: Partial<Record<string, number>>;
+  recordOffset(key: string, event: LayoutChangeEvent): void;
+}
+
+/** Collects the positions of a scroll view's children along `axis`. */
+export function useLayoutOffsets(axis: 'x' | 'y'): LayoutOffsets {
+  const [offsetsByKey, setOffsetsByKey] = useState({});
+  return {
+    offsetsByKey,
+    recordOffset(key, event) {
+      const offset = event.nativeEvent.layout[axis];
+      setOffsetsByKey((previous) => ({ ...previous, [key]: offset }));
+    },
+  };
+}

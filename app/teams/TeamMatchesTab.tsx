@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { GroupTable } from '../../components/GroupTable';
+import { IconTile } from '../../components/IconTile';
+import { ListCard } from '../../components/ListCard';
+import { ListRow } from '../../components/ListRow';
+import { MatchListCard } from '../../components/MatchListCard';
+import { SectionHeader } from '../../components/SectionHeader';
+import { getTournamentFinish, type TournamentFinish } from '../../domain/bracket/tournamentFinish';
+import { rankPlayers } from '../../domain/standings/playerLeaders';
+import { hasTeam, isMatchInPlay, isMatchUpcoming, type Match } from '../../domain/tournament/match';
+import type { Team } from '../../domain/tournament/team';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectMatches, selectPlayers } from '../../store/tournament';
+import { PlayerSection } from './PlayerSection';
+import { ScenarioCard } from './ScenarioCard';
+
+function FinishIcon({ finish }: { finish: TournamentFinish | null }): ReactElement {
+  if (finish === null) return <IconTile icon="hourglass" accent="matches" />;
+  if (finish === 'CHAMPION') return <IconTile icon="trophy" accent="pools" />;
+  if (finish === 'RUNNER_UP' || finish === 'THIRD_PLACE') {
+    return <IconTile icon="medal" accent="pools" />;
+  }
+  return <IconTile icon="flag" accent="matches" />;
+}
+
+/** Says why the team has no next match. */
+function FinishCard({ finish }: { finish: TournamentFinish | null }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ListCard>
+      <ListRow
+        leading={<FinishIcon finish={finish} />}
+        title={finish ? t(`teams.finishes.${finish}`) : t('teams.awaitingResults')}
+        subtitle={t(finish ? 'teams.noMoreMatches' : 'teams.nextMatchUnknown')}
+      />
+    </ListCard>
+  );
+}
+
+interface MatchSectionProps {
+  title: string;
+  matches: Match[];
+}
+
+function MatchSection({ title, matches }: MatchSectionProps): ReactElement | null {
+  if (matches.length === 0) return null;
+  return (
+    <>
+      <SectionHeader title={title} />
+      <MatchListCard matches={matches} hasDates />
+    </>
+  );
+}
+
+export function TeamMatchesTab({ team }: { team: Team }): ReactElement {
+  const { t } = useTranslation();
+  const matches = useAppSelector(selectMatches);
+  const squad = useAppSelector(selectPlayers).filter((player) => player.teamId === team.id);
+  const scorers = rankPlayers(squad, 'goals').map(({ player }) => player);
+
+  const teamMatches = matches.filter((match) => hasTeam(match, team.id));
+  const liveMatches = teamMatches.filter(isMatchInPlay);
+  const upcomingMatches = teamMatches.filter(isMatchUpcoming);
+  const pastMatches = teamMatches
+    .filter((match) => !isMatchInPlay(match) && !isMatchUpcoming(match))
+    .reverse();
+  const hasNextMatch = pastMatches.length < teamMatches.length;
+
+  return (
+    <>
+      {!hasNextMatch && <FinishCard finish={getTournamentFinish(matches, team.id)} />}
+      <MatchSection title={t('teams.playingNow')} matches={liveMatches} />
+      <ScenarioCard teamId={team.id} />
+      <MatchSection
+        title={t('teams.nextMatches', { count: upcomingMatches.length })}
+        matches={upcomingMatches}
+      />
+      <MatchSection title={t('teams.results')} matches={pastMatches} />
+      {team.group !== null && <GroupTable group={team.group} highlightedTeamIds={[team.id]} />}
+      <PlayerSection title={t('teams.scorers')} players={scorers} />
+    </>
+  );
+}

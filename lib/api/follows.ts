@@ -1,0 +1,22 @@
+import { collection, deleteDoc, doc, query, setDoc, where } from 'firebase/firestore';
+
+import { followSchema, getFollowId, type Follow } from '../../domain/follows/follow';
+import type { FirebaseClient } from './client';
+import { subscribeToQuery, type Observer, type Unsubscribe } from './subscriptions';
+
+export function subscribeToFollows(
+  { firestore }: FirebaseClient,
+  userId: string,
+  observer: Observer<Follow[]>,
+): Unsubscribe {
+  const followsQuery = query(collection(firestore, 'follows'), where('userId', '==', userId));
+  return subscribeToQuery(followsQuery, followSchema, observer);
+}
+
+export function writeFollow({ firestore }: FirebaseClient, follow: Follow): Promise<void> {
+  return setDoc(doc(firestore, 'follows', getFollowId(follow.userId, follow.targetId)), follow);
+}
+
+export function deleteFollow({ firestore }: FirebaseClient, follow: Follow): Promise<void> {
+  return deleteDoc(doc(firestore, 'follows', getFollowId(follow.userId, follow.targetId)));
+}
