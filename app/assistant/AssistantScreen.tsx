@@ -1,4 +1,108 @@
-// PLACEHOLDER: the owner replaces this file.
-export function AssistantScreen(): null {
-  return null;
+import { nanoid } from '@reduxjs/toolkit';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { Banner } from '../../components/Banner';
+import { TabHeader } from '../../components/Header';
+import { Screen } from '../../components/Screen';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import {
+  recordConsent,
+  selectChatMessages,
+  selectHasConsented,
+  selectIsAnswering,
+  selectPendingQuestion,
+  selectRemainingQuestionCount,
+  type Question,
+} from '../../store/assistant';
+import { sendQuestion } from '../../store/assistantRequests';
+import { selectIsOnline } from '../../store/device';
+import type { TabScreenProps } from '../navigation/routes';
+import { ConsentSheet } from './ConsentSheet';
+import { Conversation } from './Conversation';
+import { AttachedMatchChip, SuggestionChips } from './PromptChips';
+import { QuestionInput } from './QuestionInput';
+import { QuotaBadge } from './QuotaBadge';
+import { useAssistantSync } from './useAssistantSync';
+import { useAttachedMatch } from './useAttachedMatch';
+import { useSuggestions } from './useSuggestions';
+import { Welcome } from './Welcome';
+
+export function AssistantScreen(screenProps: TabScreenProps<'Assistant'>): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const isOnline = useAppSelector(selectIsOnline);
+  const isAnswering = useAppSelector(selectIsAnswering);
+  const hasConsented = useAppSelector(selectHasConsented);
+  const isLimitReached = useAppSelector(selectRemainingQuestionCount) === 0;
+  const hasConversation = useAppSelector(
+    (state) => selectChatMessages(state).length > 0 || selectPendingQuestion(state) !== null,
+  );
+  const [draftText, setDraftText] = useState('');
+  const [streamedText, setStreamedText] = useState('');
+  const [questionAwaitingConsent, setQuestionAwaitingConsent] = useState<Question | null>(null);
+  const history = useAssistantSync();
+  const { attachedMatch, detachMatch } = useAttachedMatch(screenProps);
+  const allSuggestions = useSuggestions(attachedMatch);
+  const suggestions = isOnline && !isAnswering && !isLimitReached ? allSuggestions : [];
+
+  function streamAnswer(question: Question): void {
+    if (question.text === draftText.trim()) setDraftText('');
+    setStreamedText('');
+    detachMatch();
+    void dispatch(sendQuestion(question, (chunk) => setStreamedText((text) => text + chunk)));
+  }
+
+  function submitQuestion({ text, matchId }: Omit<Question, 'id'>): void {
+    Keyboard.dismiss();
+    const question = { id: nanoid(), text, matchId };
+    if (hasConsented) streamAnswer(question);
+    else setQuestionAwaitingConsent(question);
+  }
+
+  function acceptConsent(question: Question): void {
+    dispatch(recordConsent());
+    setQuestionAwaitingConsent(null);
+    streamAnswer(question);
+  }
+
+  const header = (
+    <>
+      <TabHeader title={t('common.tabs.Assistant')} action={<QuotaBadge />} />
+      {!isOnline && <Banner icon="cloud-offline-outline" message={t('assistant.offline')} />}
+      {isOnline && history.errorCode !== null && (
+        <Banner icon="refresh" message={t('assistant.historyFailed')} onPress={history.retry} />
+      )}
+    </>
+  );
+  const footer = (
+    <>
+      {hasConversation && <SuggestionChips suggestions={suggestions} onSelect={submitQuestion} />}
+      {attachedMatch && <AttachedMatchChip match={attachedMatch} onRemove={detachMatch} />}
+      <QuestionInput
+        text={draftText}
+        onChangeText={setDraftText}
+        onSubmit={() =>
+          submitQuestion({ text: draftText.trim(), matchId: attachedMatch?.id ?? null })
+        }
+      />
+    </>
+  );
+
+  return (
+    <Screen header={header} footer={footer}>
+      {hasConversation ? (
+        <Conversation streamedText={streamedText} onRetry={streamAnswer} />
+      ) : (
+        <Welcome suggestions={suggestions} onSelect={submitQuestion} />
+      )}
+      {questionAwaitingConsent && (
+        <ConsentSheet
+          onAgree={() => acceptConsent(questionAwaitingConsent)}
+          onClose={() => setQuestionAwaitingConsent(null)}
+        />
+      )}
+    </Screen>
+  );
 }

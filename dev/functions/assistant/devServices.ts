@@ -1,5 +1,15 @@
 import type { AssistantServices } from '../../../functions/src/assistant/createAssistantFunctions';
+import { createConfiguredModel } from '../../../functions/src/assistant/model/createConfiguredModel';
+import { parseModelSettings } from '../../../functions/src/assistant/model/modelSettings';
+import { FakeAssistantModel } from './FakeAssistantModel';
 
-export function createDevAssistantServices(): Omit<AssistantServices, 'taskQueue'> {
-  return {};
+const DAILY_QUESTION_BUDGET = 5000;
+
+export function createDevAssistantServices(): AssistantServices {
+  const settings = parseModelSettings(process.env);
+  return {
+    assistantModel: settings ? createConfiguredModel(() => settings) : new FakeAssistantModel(),
+    assistantSecrets: [],
+    getDailyQuestionBudget: () => DAILY_QUESTION_BUDGET,
+  };
 }

@@ -1,11 +1,50 @@
+import {
+  askRequestSchema,
+  quotaRequestSchema,
+  type AskResponse,
+} from '../../../domain/assistant/requests';
+import {
+  createAuthenticatedCallable,
+  createPublicCallable,
+  emptyRequestSchema,
+  type Callable,
+} from '../shared/callable';
 import type { FunctionGroup } from '../shared/functionGroup';
-import type { TaskQueue } from '../shared/taskQueue';
+import { askAssistant } from './askAssistant';
+import type { AssistantModelServices } from './AssistantModel';
+import { deleteChatMessages } from './chatHistory';
+import { createAssistantCache } from './context/assistantCache';
+import { readQuota } from './questionLimits';
 
-export interface AssistantServices {
-  taskQueue: TaskQueue;
+export interface AssistantServices extends AssistantModelServices {
+  /** The most questions that all users together may ask in one UTC day. */
+  getDailyQuestionBudget(): number;
+}
+
+function createAskAssistant(services: AssistantServices): Callable<AskResponse> {
+  const cache = createAssistantCache();
+  return createPublicCallable(
+    askRequestSchema,
+    (request, context) =>
+      askAssistant(request, context, {
+        cache,
+        model: services.assistantModel,
+        dailyBudget: services.getDailyQuestionBudget(),
+      }),
+    // The timeout exceeds the model's, which leaves time for a refund.
+    { secrets: services.assistantSecrets, timeoutSeconds: 120, memory: '512MiB' },
+  );
 }
 
 export function createAssistantFunctions(services: AssistantServices): FunctionGroup {
-  void services;
-  return {};
+  return {
+    askAssistant: createAskAssistant(services),
+    getAssistantQuota: createPublicCallable(
+      quotaRequestSchema,
+      ({ deviceId }, { userId, clientAddress }) => readQuota({ userId, deviceId, clientAddress }),
+    ),
+    clearChatHistory: createAuthenticatedCallable(emptyRequestSchema, (_request, userId) =>
+      deleteChatMessages(userId),
+    ),
+  };
 }

@@ -1,1 +1,82 @@
-export const assistant = {};
+export const assistant = {
+  questionsLeft_zero: 'No questions left today',
+  questionsLeft_one: '{{count}} question left today',
+  questionsLeft_other: '{{count}} questions left today',
+  questionsLeftShort: '{{count}} left today',
+  offline: 'Assistant needs a connection',
+  historyFailed: 'Your earlier chat didn’t load. Try again',
+  welcome: {
+    title: 'Ask about the tournament',
+    message: 'Results, tactics and chances, answered from the match data.',
+  },
+  input: {
+    label: 'Your question',
+    placeholder: 'Ask about football',
+    send: 'Send',
+  },
+  attachedMatch: {
+    label: 'About {{match}}',
+    remove: 'Stop asking about {{match}}',
+  },
+  answer: {
+    loading: 'Checking the data…',
+    forecastNotice: 'Predictions are for fun, not advice',
+    report: 'Report this answer',
+    sources: {
+      MATCH: 'From match stats and timeline',
+      POOLS: 'From your pools',
+      TOURNAMENT: 'From tournament data',
+    },
+    noSource: 'AI can make mistakes',
+  },
+  cards: {
+    teamRank: '{{rank}} in Group {{group}}',
+    goals_one: '{{count}} goal',
+    goals_other: '{{count}} goals',
+  },
+  limit: {
+    title: 'That’s all for today',
+    freeMessage:
+      'You’ve used today’s {{freeLimit}} free questions. You get more at {{time}}, or {{premiumLimit}} a day with Premium.',
+    premiumMessage: 'You’ve used today’s {{premiumLimit}} questions. You get more at {{time}}.',
+    upgrade: 'Upgrade to Premium',
+    notSent: 'Not sent',
+  },
+  consent: {
+    title: 'Before you ask',
+    sharedTitle: 'An AI service writes the answers',
+    sharedMessage:
+      'It receives your question, recent chat, language and time zone, and your pool standings when they’re needed.',
+    privateTitle: 'Your email is never sent',
+    privateMessage: 'Leave personal details out of your questions.',
+    mistakesTitle: 'Answers can be wrong',
+    mistakesMessage: 'Tap the flag under an answer to report it.',
+    agree: 'Agree and ask',
+    privacy: 'Privacy policy',
+  },
+  clear: {
+    action: 'Clear conversation',
+    title: 'Clear this conversation?',
+    message: 'All your questions and answers will be deleted.',
+    confirm: 'Clear',
+  },
+  prompts: {
+    liveMatch: 'What’s happening in {{home}} v {{away}}?',
+    matchForecast: 'Who will win {{home}} v {{away}}?',
+    matchReview: 'What decided {{home}} v {{away}}?',
+    matchForm: 'What form are both teams in?',
+    matchFormations: 'Which formations?',
+    matchShots: 'Who had more shots?',
+    matchPressing: 'Who pressed higher?',
+    teamNextMatch: 'When do {{team}} play next?',
+    teamScorer: 'Who is top scorer for {{team}}?',
+    teamTitle: 'Can {{team}} win the title?',
+    titleForecast: 'Who will win the title?',
+    pool: 'Can I still win my pool?',
+    topScorer: 'Who is top scorer?',
+    bestDefence: 'Who has the best defence?',
+    fastestPlayer: 'Who is the fastest player?',
+    youngestPlayer: 'Who is the youngest player?',
+    nextMatches: 'Which matches are next?',
+  },
+};

@@ -1,5 +1,3 @@
-import { memoize } from 'es-toolkit';
-
 import type { Language } from '../../../../domain/language';
 import type { TournamentSnapshot } from '../../../../domain/tournament/snapshot';
 import { FACT_LABELS } from './factLabels';
@@ -17,6 +15,8 @@ export interface FactScope {
   getPlayerName(playerId: string): string;
   /** `Mon 29 June` */
   formatDay(instant: number): string;
+  /** `Monday 29 June 2026` */
+  formatFullDate(instant: number): string;
   /** `14:00` */
   formatTime(instant: number): string;
   formatNumber(value: number): string;
@@ -61,7 +61,8 @@ export function createFactScope(
       LABELS[key][language].replace(/\{(\w+)\}/g, (_placeholder, name) => String(values[name])),
     getTeamName: (teamId) => teamNames.get(teamId ?? '') ?? '?',
     getPlayerName: (playerId) => playerNames.get(playerId) ?? '?',
-    formatDay: memoize((instant: number) => dayFormat.format(instant)),
+    formatDay: dayFormat.format,
+    formatFullDate: new Intl.DateTimeFormat(locale, { timeZone, dateStyle: 'full' }).format,
     formatTime: timeFormat.format,
     formatNumber,
     formatStatistic(statistic, value) {

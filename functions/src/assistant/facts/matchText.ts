@@ -1,3 +1,4 @@
+import { parseSlot } from '../../../../domain/bracket/slot';
 import {
   formatScore,
   getRunningScore,
@@ -10,12 +11,15 @@ import type { FactScope } from './factScope';
 
 function formatSide({ getLabel, getTeamName }: FactScope, match: Match, side: Side): string {
   const teamId = getTeamId(match, side);
-  const slot = side === 'home' ? match.homeSlot : match.awaySlot;
+  const slot = parseSlot(side === 'home' ? match.homeSlot : match.awaySlot);
   if (teamId !== null || slot === null) return getTeamName(teamId);
-  const origin = slot.slice(1);
-  if (slot.startsWith('W')) return getLabel('winnerSlot', { number: origin });
-  if (slot.startsWith('L')) return getLabel('loserSlot', { number: origin });
-  return getLabel('groupSlot', { rank: slot.charAt(0), groups: [...origin].join('/') });
+  if (slot.kind === 'GROUP_RANK') return getLabel('groupSlot', slot);
+  if (slot.kind === 'THIRD_PLACED') {
+    return getLabel('groupSlot', { rank: 3, group: slot.groups.join('/') });
+  }
+  return getLabel(slot.kind === 'WINNER' ? 'winnerSlot' : 'loserSlot', {
+    number: slot.matchNumber,
+  });
 }
 
 function listStatusNotes({ getLabel }: FactScope, match: Match): string[] {

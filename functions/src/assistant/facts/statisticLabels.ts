@@ -16,6 +16,7 @@ export const STATISTIC_LABELS = {
   goalsFor: { en: 'Goals scored', pt: 'Gols marcados', es: 'Goles a favor' },
   goalsAgainst: { en: 'Goals conceded', pt: 'Gols sofridos', es: 'Goles recibidos' },
   cleanSheets: { en: 'Clean sheets', pt: 'Jogos sem sofrer gol', es: 'Porterías en cero' },
+  matchGoals: { en: 'Goals in the match', pt: 'Gols no jogo', es: 'Goles en el partido' },
   goalMargin: { en: 'Winning margin', pt: 'Diferença de gols', es: 'Diferencia de goles' },
 
   possessionPercent: { en: 'Possession', pt: 'Posse de bola', es: 'Posesión' },

@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '../../components/EmptyState';
+import type { IconName } from '../../components/Icon';
+import { IconTile } from '../../components/IconTile';
+import { ListCard } from '../../components/ListCard';
+import { ListRow } from '../../components/ListRow';
+import { ScrollContent } from '../../components/ScrollContent';
+import type { Accent } from '../../constants/theme';
+import type { PromptKey } from '../../domain/assistant/suggestedPrompts';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectRemainingQuestionCount } from '../../store/assistant';
+import { LimitCard } from './LimitCard';
+import type { Suggestion } from './useSuggestions';
+
+const PROMPT_TILES: Record<PromptKey, { icon: IconName; accent: Accent }> = {
+  liveMatch: { icon: 'radio', accent: 'live' },
+  matchForecast: { icon: 'analytics', accent: 'predictions' },
+  matchReview: { icon: 'sparkles', accent: 'assistant' },
+  matchForm: { icon: 'trending-up', accent: 'standings' },
+  matchFormations: { icon: 'grid', accent: 'matches' },
+  matchShots: { icon: 'football', accent: 'standings' },
+  matchPressing: { icon: 'flash', accent: 'pools' },
+  teamNextMatch: { icon: 'star', accent: 'primary' },
+  teamScorer: { icon: 'star', accent: 'primary' },
+  teamTitle: { icon: 'star', accent: 'primary' },
+  titleForecast: { icon: 'ribbon', accent: 'assistant' },
+  pool: { icon: 'trophy', accent: 'pools' },
+  topScorer: { icon: 'football', accent: 'standings' },
+  bestDefence: { icon: 'shield', accent: 'matches' },
+  fastestPlayer: { icon: 'flash', accent: 'pools' },
+  youngestPlayer: { icon: 'shirt', accent: 'predictions' },
+  nextMatches: { icon: 'calendar', accent: 'matches' },
+};
+
+interface WelcomeProps {
+  suggestions: Suggestion[];
+  onSelect(suggestion: Suggestion): void;
+}
+
+/** The empty conversation. */
+export function Welcome({ suggestions, onSelect }: WelcomeProps): ReactElement {
+  const { t } = useTranslation();
+  const isLimitReached = useAppSelector(selectRemainingQuestionCount) === 0;
+  return (
+    <ScrollContent keyboardDismissMode="on-drag">
+      <EmptyState
+        illustration="sparkles"
+        title={t('assistant.welcome.title')}
+        message={t('assistant.welcome.message')}
+      />
+      {isLimitReached && <LimitCard />}
+      {suggestions.length > 0 && (
+        <ListCard>
+          {suggestions.map((suggestion) => (
+            <ListRow
+              key={suggestion.text}
+              title={suggestion.text}
+              leading={<IconTile {...PROMPT_TILES[suggestion.key]} size={32} />}
+              hasChevron={false}
+              onPress={() => onSelect(suggestion)}
+            />
+          ))}
+        </ListCard>
+      )}
+    </ScrollContent>
+  );
+}

@@ -1,0 +1,52 @@
+import { simulateTitleProbabilities } from '../../../../domain/forecast/simulateTitleProbabilities';
+import { MINUTE_MS, SECOND_MS } from '../../../../domain/time';
+import type { Match } from '../../../../domain/tournament/match';
+import type { TournamentSnapshot } from '../../../../domain/tournament/snapshot';
+import { createTournamentCache, type TournamentCache } from '../../tournament/tournamentCache';
+import { readMatchContent, type MatchContent } from '../facts/matchContent';
+
+// Events and details can change while the match document does not, so entries also expire.
+const FINISHED_CONTENT_TTL_MS = 10 * MINUTE_MS;
+const UNFINISHED_CONTENT_TTL_MS = 30 * SECOND_MS;
+
+/** The data that the questions to one function instance share. */
+export interface AssistantCache extends TournamentCache {
+  getMatchContent(match: Match): Promise<MatchContent>;
+  getTitleProbabilities(snapshot: TournamentSnapshot): Record<string, number>;
+}
+
+function createMatchContentCache(): AssistantCache['getMatchContent'] {
+  const entries = new Map<
+    string,
+    { content: MatchContent; updatedAt: number; expiresAt: number }
+  >();
+  return async ({ id, status, updatedAt }) => {
+    const entry = entries.get(id);
+    if (entry?.updatedAt === updatedAt && entry.expiresAt > Date.now()) return entry.content;
+    const content = await readMatchContent(id);
+    const ttlMs = status === 'FINISHED' ? FINISHED_CONTENT_TTL_MS : UNFINISHED_CONTENT_TTL_MS;
+    entries.set(id, { content, updatedAt, expiresAt: Date.now() + ttlMs });
+    return content;
+  };
+}
+
+function createTitleProbabilityCache(): AssistantCache['getTitleProbabilities'] {
+  let entry: { resultsKey: string; probabilities: Record<string, number> } | undefined;
+  return ({ teams, matches }) => {
+    const resultsKey = JSON.stringify(
+      matches.map((match) => [match.status, match.homeGoals, match.awayGoals, match.winnerTeamId]),
+    );
+    if (entry?.resultsKey !== resultsKey) {
+      entry = { resultsKey, probabilities: simulateTitleProbabilities(teams, matches) };
+    }
+    return entry.probabilities;
+  };
+}
+
+export function createAssistantCache(): AssistantCache {
+  return {
+    ...createTournamentCache(),
+    getMatchContent: createMatchContentCache(),
+    getTitleProbabilities: createTitleProbabilityCache(),
+  };
+}

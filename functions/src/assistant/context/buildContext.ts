@@ -1,0 +1,61 @@
+import { uniq, uniqBy } from 'es-toolkit';
+
+import type { AskRequest } from '../../../../domain/assistant/requests';
+import { describeOverview, describeSchedule } from '../facts/describeFixtures';
+import { describeGroup, describeThirdPlacedTeams } from '../facts/describeStandings';
+import { formatFactSections, type FactSection } from '../facts/factSection';
+import { parseHistory, resolveFollowUp } from '../question/followUp';
+import { hasSubject, parseQuestion, type ParsedQuestion } from '../question/parseQuestion';
+import { listFocusSections } from './focusSections';
+import type { QuestionData } from './questionData';
+
+export type Question = Pick<AskRequest, 'question' | 'matchId' | 'history' | 'language'>;
+
+interface Context {
+  /** The sections retrieved for this question. */
+  focusSections: FactSection[];
+  /** Those, followed by the sections of the previous question and of every context. */
+  sections: FactSection[];
+}
+
+/** The time, the fixtures and the standings. */
+export function listBaseSections({ scope, now }: QuestionData): FactSection[] {
+  const groups = uniq(scope.snapshot.standings.map(({ group }) => group));
+  const sections = [
+    describeOverview(scope, now),
+    describeSchedule(scope),
+    ...groups.map((group) => describeGroup(scope, group)),
+    describeThirdPlacedTeams(scope),
+  ];
+  return sections.filter(({ facts }) => facts.length > 0);
+}
+
+function isRecognized(question: ParsedQuestion): boolean {
+  return (
+    hasSubject(question) ||
+    question.isContinuation ||
+    [...question.topics, ...question.statistics].length > 0
+  );
+}
+
+export async function buildContext(
+  { question, matchId, history, language }: Question,
+  data: QuestionData,
+): Promise<Context> {
+  const { snapshot } = data.scope;
+  const previous = parseHistory(history, snapshot, language);
+  const current = parseQuestion({ text: question, matchId }, snapshot, language);
+
+  // A question without a known word may be on another subject, so it inherits no focus or cards.
+  const focusSections = isRecognized(current)
+    ? await listFocusSections(resolveFollowUp(current, previous), data)
+    : [];
+  // Forecasts are left out, so that every answer that was given one is flagged by its focus.
+  const previousSections = previous ? await listFocusSections(previous, data) : [];
+  const sections = [
+    ...focusSections,
+    ...listBaseSections(data),
+    ...previousSections.filter(({ kind }) => kind !== 'forecast'),
+  ];
+  return { focusSections, sections: uniqBy(sections, (section) => formatFactSections([section])) };
+}

@@ -1,0 +1,51 @@
+import type { Statistic } from '../facts/statisticLabels';
+import { createKeywordFinder } from './phrases';
+
+export const findStatistics = createKeywordFinder<Statistic>({
+  goals: [
+    'goal, scorer, goalscorer, scored, golden boot, gol, goles, marcou, anotó',
+    'artilheiro, artilharia, chuteira de ouro, goleador, goleadores, bota de oro',
+  ],
+  assists: ['assist, assisted, assistência, garçom, asistidor, asistidores, asistente'],
+  minutes: ['minutes, minutos'],
+  yellow: [
+    'yellow, yellow card, card, booking, booked, amarelo, cartão, cartões, amarilla, tarjeta',
+  ],
+  red: [
+    'red, red card, sent off, vermelho, cartão vermelho, cartões vermelhos, expulso',
+    'roja, tarjeta roja, tarjetas rojas, expulsado, expulsaron, expulsões, expulsiones',
+  ],
+  hatTricks: ['hat trick, hattrick, triplete'],
+  penaltyGoals: ['penalty, penalties, pens, pênalti, penal, penales'],
+  ownGoals: ['own goal, gol contra, gols contra, autogol, autogoles, gol en contra'],
+  age: ['youngest, oldest, mais jovem, mais novo, mais velho, más joven, más viejo, más veterano'],
+  tacklesWon: ['tackle, desarme, desarmou, entradas, quites'],
+  interceptions: ['interception, interceptações, intercepciones'],
+  distanceMeters: ['distance, ran, run, km, distância, correu, corre, corrió, recorrió'],
+  topSpeedKmh: ['fastest, quickest, speed, fast, rápido, veloz, velocidade, velocidad'],
+  goalsFor: ['goals, scored, attack, gols, ataque, goles, ofensiva, delantera'],
+  goalsAgainst: [
+    'defence, defense, conceded, goals conceded, defesa, zaga, vazada, sofreu, gols sofridos',
+    'defensa, goleado, recibió, goles en contra, goles recibidos',
+  ],
+  cleanSheets: ['clean sheet, sem sofrer gol, sem tomar gol, valla invicta, portería en cero'],
+  matchGoals: ['highest scoring, goleada, jogo com mais gols, partido con más goles'],
+  goalMargin: ['biggest win, biggest defeat, heaviest, thrashing, goleada, maior vitória'],
+  possessionPercent: ['possession, of the ball, posse, posesión'],
+  expectedGoals: ['xg, expected goals, gols esperados, goles esperados'],
+  shots: ['shot, chute, chutou, finalizou, finalizações, tiro, remate, disparo'],
+  shotsOnTarget: ['shots on target, chutes no gol, chutes a gol, tiros al arco, tiros a puerta'],
+  passes: ['passes, passing, passer'],
+  passesCompleted: ['completed passes, passes certos, pases completados'],
+  corners: ['corner, escanteio, tiros de esquina'],
+  fouls: ['foul, dirtiest, falta, faltosa'],
+  offsides: ['offside, impedimento, fuera de juego, fueras de juego, fuera de lugar'],
+  crosses: ['crosses, cruzamento, centros'],
+  lineBreaks: ['line break, quebras de linha, rupturas de línea'],
+  forcedTurnovers: ['turnover, roubadas de bola, recuperaciones'],
+  highPressPercent: ['press, presses, pressed, pressing, pressão, pressiona, presión, presionó'],
+  midBlockPercent: ['mid block, bloco médio, bloque medio'],
+  lowBlockPercent: ['low block, park the bus, bloco baixo, retranca, bloque bajo'],
+  longBallPercent: ['long ball, bolas longas, ligação direta, balones largos, pelotazo'],
+  counterAttackPercent: ['counter, counterattack, contra ataque, contraataque, contragolpe'],
+});
