@@ -14,18 +14,17 @@ const TITLE_STAGES = STAGES.filter((stage) => stage !== 'THIRD');
 /** Completes one stage after another with `completeMatch`, and returns the final's winner. */
 function findChampionId(
   teams: readonly GroupTeam[],
-  matches: readonly Match[],
+  matchesByStage: readonly Match[][],
   completeMatch: (match: Match) => Match,
 ): string | null {
-  let currentMatches = matches;
-  for (const stage of TITLE_STAGES) {
-    if (stage !== 'GROUP') currentMatches = resolveKnockoutTeams(teams, currentMatches);
-    currentMatches = currentMatches.map((match) => {
-      const isRemaining = match.stage === stage && (isMatchUpcoming(match) || isMatchInPlay(match));
-      return isRemaining ? completeMatch(match) : match;
-    });
+  let previousMatches: Match[] = [];
+  for (const stageMatches of matchesByStage) {
+    // A stage's slots refer only to the stage before it.
+    previousMatches = resolveKnockoutTeams(teams, [...previousMatches, ...stageMatches])
+      .slice(previousMatches.length)
+      .map(completeMatch);
   }
-  return currentMatches.find(({ stage }) => stage === 'FINAL')?.winnerTeamId ?? null;
+  return previousMatches[0]?.winnerTeamId ?? null;
 }
 
 /**
@@ -38,10 +37,14 @@ export function simulateTitleProbabilities(
   simulationCount = DEFAULT_SIMULATION_COUNT,
 ): Record<string, number> {
   const ratings = computeRatings(matches);
+  const matchesByStage = TITLE_STAGES.map((stage) =>
+    matches.filter((match) => match.stage === stage),
+  );
   const generateRandom = createRandomGenerator(RANDOM_SEED);
   const titleCounts: Record<string, number> = {};
 
   function completeMatch(match: Match): Match {
+    if (!isMatchUpcoming(match) && !isMatchInPlay(match)) return match;
     const goalRates = computeMatchGoalRates(ratings, match);
     if (!goalRates || !match.homeTeamId || !match.awayTeamId) return match;
     // A team with a match to play is still in the tournament, even if it wins no simulation.
@@ -51,7 +54,7 @@ export function simulateTitleProbabilities(
   }
 
   for (let index = 0; index < simulationCount; index += 1) {
-    const championId = findChampionId(teams, matches, completeMatch);
+    const championId = findChampionId(teams, matchesByStage, completeMatch);
     if (championId) titleCounts[championId] = (titleCounts[championId] ?? 0) + 1;
   }
   return Object.fromEntries(

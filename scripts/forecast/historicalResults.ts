@@ -1,5 +1,3 @@
-import { readFileSync } from 'node:fs';
-
 import { parse } from 'csv-parse/sync';
 import * as z from 'zod';
 
@@ -25,14 +23,14 @@ const rowSchema = z.object({
 });
 
 /**
- * Reads the results before `endDate` (YYYY-MM-DD), oldest first, from a file in the format of
+ * Returns the results before `endDate` (YYYY-MM-DD), oldest first, from text in the format of
  * `results.csv` in martj42/international_results.
  */
-export function readHistoricalResults(csvPath: string, endDate: string): HistoricalResult[] {
-  const rows = parse<{ date: string }>(readFileSync(csvPath), { columns: true, bom: true });
+export function parseHistoricalResults(csvText: string, endDate: string): HistoricalResult[] {
+  const rows = parse<{ date: string }>(csvText, { columns: true, bom: true });
   return z
     .array(rowSchema)
-    .nonempty(`${csvPath} has no row whose date is before ${endDate}`)
+    .nonempty(`The CSV has no row whose date is before ${endDate}`)
     .parse(rows.filter(({ date }) => date < endDate))
     .map((row): HistoricalResult => ({
       playedAt: Date.parse(row.date),

@@ -1,4 +1,4 @@
-import { writeFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { mapValues, round } from 'es-toolkit';
@@ -7,7 +7,7 @@ import schedule from '../../data/2026/schedule.json';
 import teams from '../../data/2026/teams.json';
 import { indexById } from '../../domain/collections';
 import { runBacktest, type Period } from './backtest';
-import { readHistoricalResults, type HistoricalResult } from './historicalResults';
+import { parseHistoricalResults, type HistoricalResult } from './historicalResults';
 import { minimizeLoss } from './minimizeLoss';
 import { createKalmanSystem, createPlainPoissonSystem, type RatingSystem } from './ratingSystems';
 
@@ -67,7 +67,7 @@ function computeInitialRatings(results: HistoricalResult[], system: RatingSystem
 
 function trainModel(csvPath: string): void {
   const tournamentStartDate = new Date(TOURNAMENT_STARTS_AT).toISOString().slice(0, 10);
-  const results = readHistoricalResults(csvPath, tournamentStartDate);
+  const results = parseHistoricalResults(readFileSync(csvPath, 'utf8'), tournamentStartDate);
 
   console.log('RPS from 2018 to May 2026, with parameters fitted on that period:');
   const parameters = fitParameters(results, VALIDATION_PERIOD);
