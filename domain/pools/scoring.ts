@@ -49,7 +49,9 @@ export function computeTotals(pointsByMatch: Membership['pointsByMatch']): Membe
 function getResultKey(match: Match | null): string | null {
   if (match?.status === 'CANCELLED') return match.status;
   if (match?.status !== 'FINISHED' || match.regulationScore === null) return null;
-  return formatScore(match.regulationScore);
+  // The delay of the actual kickoff decides which predictions count.
+  const startDelayMs = (match.startedAt ?? match.kickoffUtc) - match.kickoffUtc;
+  return `${formatScore(match.regulationScore)} ${startDelayMs}`;
 }
 
 /** Whether a write to a match calls for scoring. Null stands for a document that does not exist. */

@@ -1,8 +1,10 @@
-import { getFirestore, type Transaction } from 'firebase-admin/firestore';
+import { random, retry } from 'es-toolkit';
+import { getFirestore, GrpcStatus, type Transaction } from 'firebase-admin/firestore';
 
 import { DomainError } from '../../../domain/errors';
 import { parseInviteCode } from '../../../domain/pools/inviteCode';
-import { MAX_POOL_MEMBER_COUNT, type Pool } from '../../../domain/pools/pool';
+import { MAX_POOL_MEMBER_COUNT, poolSchema, type Pool } from '../../../domain/pools/pool';
+import type { Prediction } from '../../../domain/pools/prediction';
 import type { JoinPoolRequest, JoinPoolResponse } from '../../../domain/pools/requests';
 import { MINUTE_MS } from '../../../domain/time';
 import { parseDocument } from '../shared/documents';
@@ -10,7 +12,6 @@ import { requireProfile } from '../shared/profile';
 import { checkRateLimit, type RateLimit } from '../shared/rateLimit';
 import { addMember, assertBelowPoolLimit, readOpenGlobalPredictions } from './addMember';
 import { inviteSchema, type Invite } from './invites';
-import { requirePrivatePool } from './poolAccess';
 import { getInviteReference, getPoolReference } from './references';
 
 const FAILED_CODE_LIMIT: RateLimit = {
@@ -19,8 +20,9 @@ const FAILED_CODE_LIMIT: RateLimit = {
   windowMs: 15 * MINUTE_MS,
 };
 
-// An invite posted to a group chat makes many joins contend for one pool document.
-const MAX_JOIN_ATTEMPT_COUNT = 10;
+// Each conflict means that another join has succeeded, and a pool has room for only so many.
+const MAX_CONFLICT_RETRY_COUNT = MAX_POOL_MEMBER_COUNT;
+const RETRY_DELAY_STEP_MS = 200;
 
 async function readInvite(transaction: Transaction, code: string): Promise<Invite | null> {
   const inviteCode = parseInviteCode(code);
@@ -53,28 +55,56 @@ function assertPoolAcceptsUser(pool: Pool, invite: Invite, userId: string): void
   }
 }
 
+/**
+ * An invite posted to a group chat sends many joins to one pool document. Read locks on it would
+ * deadlock them, so it is read without a lock and written with a `lastUpdateTime` precondition.
+ */
+function commitJoin(
+  code: string,
+  userId: string,
+  openPredictions: Prediction[],
+): Promise<JoinPoolResponse> {
+  return getFirestore().runTransaction(async (transaction) => {
+    const profile = await requireProfile(userId, transaction);
+    const invite = await readInvite(transaction, code);
+    assertInviteExists(invite);
+    const { poolId } = invite;
+    if (profile.poolIds.includes(poolId)) return { poolId };
+
+    const poolSnapshot = await getPoolReference(poolId).get();
+    const pool = parseDocument(poolSnapshot, poolSchema);
+    if (!pool) throw new DomainError('POOL_NOT_FOUND', `pools/${poolId} does not exist`);
+    assertPoolAcceptsUser(pool, invite, userId);
+    assertBelowPoolLimit(profile);
+
+    transaction.update(
+      poolSnapshot.ref,
+      { memberCount: pool.memberCount + 1 },
+      { lastUpdateTime: poolSnapshot.updateTime },
+    );
+    addMember(transaction, poolId, { profile, openPredictions });
+    return { poolId };
+  });
+}
+
+function isPreconditionFailure(error: unknown): boolean {
+  return (
+    typeof error === 'object' &&
+    error !== null &&
+    'code' in error &&
+    error.code === GrpcStatus.FAILED_PRECONDITION
+  );
+}
+
 export async function joinPool(
   { code }: JoinPoolRequest,
   userId: string,
 ): Promise<JoinPoolResponse> {
   await verifyInviteCode(code, userId);
   const openPredictions = await readOpenGlobalPredictions(userId);
-
-  return getFirestore().runTransaction(
-    async (transaction) => {
-      const profile = await requireProfile(userId, transaction);
-      const invite = await readInvite(transaction, code);
-      assertInviteExists(invite);
-      const { poolId } = invite;
-      if (profile.poolIds.includes(poolId)) return { poolId };
-
-      const pool = await requirePrivatePool(transaction, poolId);
-      assertPoolAcceptsUser(pool, invite, userId);
-      assertBelowPoolLimit(profile);
-      transaction.update(getPoolReference(poolId), { memberCount: pool.memberCount + 1 });
-      addMember(transaction, poolId, { profile, openPredictions });
-      return { poolId };
-    },
-    { maxAttempts: MAX_JOIN_ATTEMPT_COUNT },
-  );
+  return retry(() => commitJoin(code, userId, openPredictions), {
+    shouldRetry: isPreconditionFailure,
+    retries: MAX_CONFLICT_RETRY_COUNT,
+    delay: (attemptIndex) => random((attemptIndex + 1) * RETRY_DELAY_STEP_MS),
+  });
 }

@@ -71,11 +71,9 @@ function writePoints(
   { prediction, membership }: MemberPrediction,
 ): void {
   const points = computeFinalPoints(prediction, match);
-  if (points !== prediction.points) {
-    transaction.update(
-      getPredictionReference(prediction.id),
-      encodeDocument({ points, lockedAt: match.startedAt }),
-    );
+  const lockedAt = match.startedAt;
+  if (points !== prediction.points || lockedAt !== prediction.lockedAt) {
+    transaction.update(getPredictionReference(prediction.id), encodeDocument({ points, lockedAt }));
   }
 
   const pointsByMatch = { ...membership.pointsByMatch };
