@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../constants/theme';
-import { useIsPremium } from '../hooks/useIsPremium';
+import { useIsAdAllowed } from '../hooks/useIsAdAllowed';
 import { useServices } from '../hooks/useServices';
 import { useAppSelector } from '../hooks/useStore';
 import type { Ad } from '../lib/services/AdSource';
@@ -16,7 +16,7 @@ import { SpringPressable } from './SpringPressable';
 
 /** The free tier's banner. Renders nothing for Premium or when the ad fails. */
 export function AdSlot(): ReactElement | null {
-  return useIsPremium() ? null : <AdBanner />;
+  return useIsAdAllowed() ? <AdBanner /> : null;
 }
 
 /** Null while the ad loads, and after a failure. */

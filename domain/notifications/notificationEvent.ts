@@ -1,14 +1,28 @@
-import { isMatchInPlay, type Match, type MatchGoal, type Score } from '../tournament/match';
+import {
+  getRunningScore,
+  getTeamId,
+  isMatchInPlay,
+  SIDES,
+  type Match,
+  type MatchGoal,
+  type Score,
+  type Side,
+} from '../tournament/match';
 
 interface StatusEvent {
   id: string;
   type: 'kickoff' | 'halfTime' | 'fullTime' | 'summary';
 }
 
-export interface GoalEvent {
+interface ScoreChange {
+  side: Side;
+  /** Null when the feed reports the score before the scorer. */
+  goal: MatchGoal | null;
+}
+
+export interface GoalEvent extends ScoreChange {
   id: string;
   type: 'goal' | 'goalCancelled';
-  goal: MatchGoal;
   /** The score immediately after the goal or its cancellation. */
   score: Score;
 }
@@ -20,31 +34,45 @@ export function createStatusEvent(matchId: string, type: StatusEvent['type']): N
   return { id: `${matchId}:${type}`, type };
 }
 
-function countGoals(match: Match, goals: readonly MatchGoal[]): Score {
-  const home = goals.filter(({ teamId }) => teamId === match.homeTeamId).length;
-  return { home, away: goals.length - home };
+function getScore(match: Match): Score {
+  return getRunningScore(match) ?? { home: 0, away: 0 };
 }
 
-function hasGoal(match: Match, goal: MatchGoal): boolean {
-  return match.goals.some(({ id }) => id === goal.id);
+function listSideGoals(match: Match, side: Side): MatchGoal[] {
+  return match.goals.filter(({ teamId }) => teamId === getTeamId(match, side));
+}
+
+/** Lists the goals that count in the score of `match` and not in that of `baseMatch`, in order. */
+function listExtraGoals(match: Match, baseMatch: Match): ScoreChange[] {
+  const extraGoals = SIDES.flatMap((side) => {
+    const baseGoalCount = getScore(baseMatch)[side];
+    const baseGoalIds = listSideGoals(baseMatch, side).map(({ id }) => id);
+    // The first new entries only supply the scorers that `baseMatch` was still missing.
+    const goals = listSideGoals(match, side)
+      .filter(({ id }) => !baseGoalIds.includes(id))
+      .slice(baseGoalCount - baseGoalIds.length);
+    const length = Math.max(0, getScore(match)[side] - baseGoalCount);
+    return Array.from({ length }, (_, index) => ({ side, goal: goals[index] ?? null }));
+  });
+  const getGoalIndex = ({ goal }: ScoreChange): number =>
+    goal ? match.goals.indexOf(goal) : match.goals.length;
+  return extraGoals.sort((first, second) => getGoalIndex(first) - getGoalIndex(second));
 }
 
 function detectGoalEvents(before: Match, after: Match): GoalEvent[] {
-  function createEvent(type: GoalEvent['type'], goal: MatchGoal, goals: MatchGoal[]): GoalEvent {
-    // `updatedAt` distinguishes a goal that is reinstated after its cancellation.
-    const id = `${after.id}:${type}:${goal.id}:${after.updatedAt}`;
-    return { id, type, goal, score: countGoals(after, goals) };
+  if (getRunningScore(after) === null) return [];
+  const events: GoalEvent[] = [];
+  const score = getScore(before);
+
+  function addEvent(type: GoalEvent['type'], { side, goal }: ScoreChange): void {
+    score[side] += type === 'goal' ? 1 : -1;
+    const goalKey = goal?.id ?? `${score.home}-${score.away}:${after.updatedAt}`;
+    events.push({ id: `${after.id}:${type}:${goalKey}`, type, side, goal, score: { ...score } });
   }
 
-  const removedGoals = before.goals.filter((goal) => !hasGoal(after, goal));
-  const retainedGoals = after.goals.filter((goal) => hasGoal(before, goal));
-  const addedGoals = after.goals.filter((goal) => !hasGoal(before, goal));
-  return [
-    ...removedGoals.map((goal) => createEvent('goalCancelled', goal, retainedGoals)),
-    ...addedGoals.map((goal, index) =>
-      createEvent('goal', goal, [...retainedGoals, ...addedGoals.slice(0, index + 1)]),
-    ),
-  ];
+  for (const change of listExtraGoals(before, after)) addEvent('goalCancelled', change);
+  for (const change of listExtraGoals(after, before)) addEvent('goal', change);
+  return events;
 }
 
 /** Returns the events of one update of a match, in the order in which they are sent. */

@@ -1,5 +1,6 @@
 import type { NotificationServices } from '../../../functions/src/notifications/createNotificationFunctions';
+import { fakePushGateway } from './fakePushGateway';
 
 export function createDevNotificationServices(): Omit<NotificationServices, 'taskQueue'> {
-  return {};
+  return { pushGateway: fakePushGateway, pushSecrets: [] };
 }

@@ -1,5 +1,6 @@
 import type { PremiumServices } from '../../../functions/src/premium/createPremiumFunctions';
+import { fakeReceiptVerifier } from './fakeReceiptVerifier';
 
-export function createDevPremiumServices(): Omit<PremiumServices, 'taskQueue'> {
-  return {};
+export function createDevPremiumServices(): PremiumServices {
+  return { receiptVerifier: fakeReceiptVerifier, isSandboxAccount: () => true, premiumSecrets: [] };
 }

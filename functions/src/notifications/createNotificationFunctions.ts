@@ -1,11 +1,75 @@
+import { onDocumentUpdated } from 'firebase-functions/firestore';
+import type { SecretParam } from 'firebase-functions/params';
+import { onSchedule } from 'firebase-functions/scheduler';
+import { onTaskDispatched, type TaskQueueOptions } from 'firebase-functions/tasks';
+
+import { detectNotificationEvents } from '../../../domain/notifications/notificationEvent';
+import { pushTokenSchema } from '../../../domain/notifications/push';
+import { matchSchema } from '../../../domain/tournament/match';
+import { createAuthenticatedCallable, createPublicCallable } from '../shared/callable';
+import { parseDocument } from '../shared/documents';
 import type { FunctionGroup } from '../shared/functionGroup';
-import type { TaskQueue } from '../shared/taskQueue';
+import { TASK_OPTIONS, type TaskQueue } from '../shared/taskQueue';
+import { enqueueDueReminders } from './enqueueDueReminders';
+import {
+  TASK_TIMEOUT_SECONDS,
+  type FollowerScan,
+  type NotificationPage,
+  type ReminderPage,
+} from './notificationTasks';
+import type { PushGateway } from './PushGateway';
+import { registerPushToken, unregisterPushToken } from './pushTokens';
+import { scanFollowers } from './scanFollowers';
+import { sendNotificationPage } from './sendNotificationPage';
+import { sendReminderPage } from './sendReminderPage';
 
 export interface NotificationServices {
   taskQueue: TaskQueue;
+  pushGateway: PushGateway;
+  pushSecrets: SecretParam[];
 }
 
+// Nine attempts span about 8 minutes, after which a live notification is out of date.
+const SCAN_TASK_OPTIONS: TaskQueueOptions = {
+  retryConfig: { ...TASK_OPTIONS.retryConfig, maxAttempts: 9 },
+  timeoutSeconds: TASK_TIMEOUT_SECONDS,
+};
+
 export function createNotificationFunctions(services: NotificationServices): FunctionGroup {
-  void services;
-  return {};
+  const { taskQueue, pushGateway, pushSecrets } = services;
+  const pageTaskOptions: TaskQueueOptions = {
+    ...SCAN_TASK_OPTIONS,
+    secrets: pushSecrets,
+    memory: '512MiB',
+    concurrency: 4,
+  };
+
+  return {
+    dispatchNotification: onDocumentUpdated(
+      { document: 'matches/{matchId}', retry: true, timeoutSeconds: TASK_TIMEOUT_SECONDS },
+      async ({ data }) => {
+        const before = data && parseDocument(data.before, matchSchema);
+        const after = data && parseDocument(data.after, matchSchema);
+        if (!before || !after) return;
+        const events = detectNotificationEvents(before, after);
+        if (events.length === 0) return;
+        await scanFollowers(taskQueue, { match: after, events, afterUserId: null });
+      },
+    ),
+    scanFollowers: onTaskDispatched<FollowerScan>(SCAN_TASK_OPTIONS, ({ data }) =>
+      scanFollowers(taskQueue, data),
+    ),
+    sendNotificationPage: onTaskDispatched<NotificationPage>(pageTaskOptions, ({ data }) =>
+      sendNotificationPage(services, data),
+    ),
+    sendPredictionReminders: onSchedule({ schedule: '*/5 * * * *', timeoutSeconds: 240 }, () =>
+      enqueueDueReminders(taskQueue, Date.now()),
+    ),
+    sendReminderPage: onTaskDispatched<ReminderPage>(pageTaskOptions, ({ data }) =>
+      sendReminderPage(pushGateway, data),
+    ),
+    registerPushToken: createAuthenticatedCallable(pushTokenSchema, registerPushToken),
+    // The token itself is the credential, so a device can withdraw it after an offline sign-out.
+    unregisterPushToken: createPublicCallable(pushTokenSchema, unregisterPushToken),
+  };
 }

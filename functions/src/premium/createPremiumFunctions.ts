@@ -1,11 +1,26 @@
-import type { FunctionGroup } from '../shared/functionGroup';
-import type { TaskQueue } from '../shared/taskQueue';
+import type { SecretParam } from 'firebase-functions/params';
+import { onSchedule } from 'firebase-functions/scheduler';
 
-export interface PremiumServices {
-  taskQueue: TaskQueue;
+import { purchaseSchema } from '../../../domain/premium/purchase';
+import { createAuthenticatedCallable } from '../shared/callable';
+import type { FunctionGroup } from '../shared/functionGroup';
+import { recheckReceipts } from './recheckReceipts';
+import { verifyReceipt, type VerificationServices } from './verifyReceipt';
+
+export interface PremiumServices extends VerificationServices {
+  premiumSecrets: SecretParam[];
 }
 
 export function createPremiumFunctions(services: PremiumServices): FunctionGroup {
-  void services;
-  return {};
+  const { receiptVerifier, premiumSecrets: secrets } = services;
+  return {
+    verifyReceipt: createAuthenticatedCallable(
+      purchaseSchema,
+      (purchase, userId) => verifyReceipt(services, purchase, userId),
+      { secrets },
+    ),
+    recheckReceipts: onSchedule({ schedule: '*/5 * * * *', timeoutSeconds: 280, secrets }, () =>
+      recheckReceipts(receiptVerifier),
+    ),
+  };
 }

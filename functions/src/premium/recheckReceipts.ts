@@ -1,0 +1,71 @@
+import { chunk } from 'es-toolkit';
+import { getFirestore, Timestamp } from 'firebase-admin/firestore';
+import * as logger from 'firebase-functions/logger';
+
+import { userSchema } from '../../../domain/accounts/user';
+import type { Purchase } from '../../../domain/premium/purchase';
+import { parseDocument, parseDocuments } from '../shared/documents';
+import { acknowledgeSubscription } from './acknowledgeSubscription';
+import {
+  getReceiptReference,
+  saveReceipt,
+  storedReceiptSchema,
+  type StoredReceipt,
+} from './receipts';
+import type { ReceiptVerifier, StoreSubscription } from './ReceiptVerifier';
+
+// These keep one run below the stores' request quotas. The next run takes the remainder.
+const MAX_RECEIPTS_PER_RUN = 2000;
+const CONCURRENT_REQUEST_COUNT = 10;
+
+/** Null when the store gives no usable answer. */
+async function findSubscription(
+  receiptVerifier: ReceiptVerifier,
+  purchase: Purchase,
+): Promise<StoreSubscription | null> {
+  try {
+    return await receiptVerifier.fetchSubscription(purchase);
+  } catch (error) {
+    logger.warn(`Failed to recheck ${getReceiptReference(purchase).path}`, error);
+    return null;
+  }
+}
+
+function computeEntitledUntil(
+  stored: StoredReceipt,
+  subscription: StoreSubscription | null,
+): number {
+  if (subscription === null) return stored.entitledUntil;
+  return subscription.activeUntil ?? Math.min(stored.entitledUntil, Date.now());
+}
+
+async function recheckReceipt(receiptVerifier: ReceiptVerifier, purchase: Purchase): Promise<void> {
+  const firestore = getFirestore();
+  const reference = getReceiptReference(purchase);
+  const subscription = await findSubscription(receiptVerifier, purchase);
+
+  await firestore.runTransaction(async (transaction) => {
+    const stored = parseDocument(await transaction.get(reference), storedReceiptSchema);
+    if (!stored) return;
+    const userSnapshot = await transaction.get(firestore.doc(`users/${stored.userId}`));
+    const user = parseDocument(userSnapshot, userSchema);
+    const entitledUntil = computeEntitledUntil(stored, subscription);
+    if (user) await saveReceipt(transaction, user, { ...stored, entitledUntil });
+    else transaction.delete(reference);
+  });
+  if (subscription) await acknowledgeSubscription(subscription);
+}
+
+/** Applies renewals, refunds and expiries to the receipts whose `recheckAt` has passed. */
+export async function recheckReceipts(receiptVerifier: ReceiptVerifier): Promise<void> {
+  const snapshot = await getFirestore()
+    .collection('receipts')
+    .where('recheckAt', '<=', Timestamp.now())
+    .orderBy('recheckAt')
+    .limit(MAX_RECEIPTS_PER_RUN)
+    .get();
+  const dueReceipts = parseDocuments(snapshot, storedReceiptSchema);
+  for (const receipts of chunk(dueReceipts, CONCURRENT_REQUEST_COUNT)) {
+    await Promise.all(receipts.map((receipt) => recheckReceipt(receiptVerifier, receipt)));
+  }
+}

@@ -1,0 +1,61 @@
+import { DAY_MS } from '../../../domain/time';
+import { reloadWithStorage } from '../reloadWithStorage';
+
+const SCENARIO_KEY = 'dev.billingScenario';
+const OFFER = { path: 'premium', userId: 'test-free' };
+
+function pressSubscribe({ page, t }) {
+  const name = t('premium.plans.month.subscribe', { price: '$2.99' });
+  return page.getByRole('button', { name }).click();
+}
+
+export const scenes = [
+  { ...OFFER, name: 'premium' },
+  { name: 'premium-guest', path: 'premium' },
+  { name: 'premium-active', path: 'premium', userId: 'test-premium' },
+  {
+    name: 'premium-expired',
+    path: 'premium',
+    userId: 'test-premium',
+    async prepare({ page, t }) {
+      await page.getByText(t('premium.manage.title')).waitFor();
+      await page.clock.setFixedTime(Date.now() + 400 * DAY_MS);
+      await page.getByText(t('premium.headline.expired')).waitFor();
+    },
+  },
+  {
+    ...OFFER,
+    name: 'premium-loading',
+    prepare: ({ page }) => reloadWithStorage(page, SCENARIO_KEY, 'stalled'),
+  },
+  {
+    ...OFFER,
+    name: 'premium-store-unavailable',
+    prepare: ({ page }) => reloadWithStorage(page, SCENARIO_KEY, 'unavailable'),
+  },
+  { ...OFFER, name: 'premium-offline', prepare: ({ page }) => page.context().setOffline(true) },
+  ...['cancelled', 'failed'].map((scenario) => ({
+    ...OFFER,
+    name: `premium-${scenario}`,
+    async prepare(context) {
+      await reloadWithStorage(context.page, SCENARIO_KEY, scenario);
+      await pressSubscribe(context);
+    },
+  })),
+  {
+    ...OFFER,
+    name: 'premium-purchasing',
+    async prepare(context) {
+      await context.page.route('**/verifyReceipt', () => {});
+      await pressSubscribe(context);
+    },
+  },
+  {
+    ...OFFER,
+    name: 'premium-unverified',
+    async prepare(context) {
+      await context.page.route('**/verifyReceipt', (route) => route.abort());
+      await pressSubscribe(context);
+    },
+  },
+];
