@@ -83,27 +83,25 @@ service cloud.firestore {
     // followId is `userId_targetId`. Here and below, `get` is authorised from the document id,
     // so that the answer is the same whether or not the document exists.
     match /follows/{followId} {
-      function isIdentifier(value) {
-        return value is string && value.matches('[A-Za-z0-9-]{1,40}');
+      // Invented player ids would let one user add any number of follows to a team's recipients.
+      function isValidTarget(follow) {
+        return follow.targetType == 'PLAYER'
+          ? get(/databases/$(database)/documents/players/$(follow.targetId)).data.teamId == follow.teamId
+          : follow.targetType == 'TEAM' && follow.targetId == follow.teamId;
       }
 
       function isValidFollow(follow) {
         return hasExactKeys(follow, ['userId', 'targetType', 'targetId', 'teamId', 'notify'])
           && isUser(follow.userId)
-          && isIdentifier(follow.targetId)
-          && isIdentifier(follow.teamId)
           && followId == follow.userId + '_' + follow.targetId
-          && (follow.targetType == 'PLAYER'
-            || (follow.targetType == 'TEAM' && follow.targetId == follow.teamId))
-          && follow.notify is bool;
+          && follow.teamId.matches('[A-Z]{3}')
+          && follow.notify is bool
+          && isValidTarget(follow);
       }
 
       allow get: if isUser(followId.split('_')[0]);
       allow list: if isUser(resource.data.userId);
-      allow create: if isValidFollow(request.resource.data) && hasProfile();
-      allow update: if isValidFollow(request.resource.data)
-        && changesOnlyKeys(['notify'])
-        && hasProfile();
+      allow create, update: if isValidFollow(request.resource.data) && hasProfile();
       allow delete: if isUser(followId.split('_')[0]) && hasProfile();
     }
 

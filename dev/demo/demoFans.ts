@@ -1,3 +1,4 @@
+import type { Follow } from '../../domain/follows/follow';
 import { GLOBAL_POOL_ID } from '../../domain/pools/pool';
 import { TEST_LOGINS } from '../testLogins';
 
@@ -49,6 +50,14 @@ export const DEMO_POOLS: DemoPool[] = [
     ownerId: 'friend-7',
     memberIds: ['friend-7', 'test-free', 'friend-8', 'friend-9', 'test-owner'],
   },
+];
+
+export const DEMO_FOLLOWS: Follow[] = [
+  { userId: 'test-premium', targetType: 'TEAM', targetId: 'ESP', teamId: 'ESP', notify: true },
+  { userId: 'test-premium', targetType: 'TEAM', targetId: 'BRA', teamId: 'BRA', notify: true },
+  { userId: 'test-premium', targetType: 'TEAM', targetId: 'MEX', teamId: 'MEX', notify: false },
+  { userId: 'test-premium', targetType: 'PLAYER', targetId: 'FRA-10', teamId: 'FRA', notify: true },
+  { userId: 'test-premium', targetType: 'PLAYER', targetId: 'NOR-09', teamId: 'NOR', notify: true },
 ];
 
 function buildGlobalOnlyFan(index: number): DemoFan {

@@ -1,11 +1,12 @@
-import { chunk } from 'es-toolkit';
 import { getAuth } from 'firebase-admin/auth';
-import { getFirestore, type DocumentReference } from 'firebase-admin/firestore';
+import { getFirestore } from 'firebase-admin/firestore';
 
 import type { User } from '../../domain/accounts/user';
+import { getFollowId } from '../../domain/follows/follow';
 import { GLOBAL_POOL_ID } from '../../domain/pools/pool';
 import { DAY_MS, MINUTE_MS } from '../../domain/time';
 import type { Match } from '../../domain/tournament/match';
+import { buildProfile } from '../../functions/src/accounts/ensureProfile';
 import { buildInvite } from '../../functions/src/pools/invites';
 import { buildMembership } from '../../functions/src/pools/memberships';
 import {
@@ -15,20 +16,22 @@ import {
   getPredictionReference,
   getProfileReference,
 } from '../../functions/src/pools/references';
-import { encodeDocument } from '../../functions/src/shared/documents';
 import { TEST_LOGINS } from '../testLogins';
-import { DEMO_FANS, DEMO_POOLS, getDemoPoolIds, type DemoFan, type DemoPool } from './demoFans';
+import { commitWrites, type DocumentWrite } from './commitWrites';
+import {
+  DEMO_FANS,
+  DEMO_FOLLOWS,
+  DEMO_POOLS,
+  getDemoPoolIds,
+  type DemoFan,
+  type DemoPool,
+} from './demoFans';
 import { buildDemoPredictions } from './demoPredictions';
 
 interface DemoTournament {
   /** The replay's shifted matches as they stand at `now`. */
   matches: readonly Match[];
   now: number;
-}
-
-interface DocumentWrite {
-  reference: DocumentReference;
-  fields: object;
 }
 
 const PREMIUM_DURATION_MS = 30 * DAY_MS;
@@ -50,24 +53,10 @@ function buildDemoProfile({ userId, displayName }: DemoFan, createdAt: number, n
     (login) => login.userId === userId && login.role === 'premium',
   );
   return {
-    id: userId,
+    ...buildProfile(userId, { language: 'en' }),
     displayName,
-    language: 'en',
-    theme: 'auto',
-    timeZone: 'UTC',
     isPremium,
     premiumUntil: isPremium ? now + PREMIUM_DURATION_MS : null,
-    pushToken: null,
-    pushPlatform: null,
-    notificationsOn: true,
-    notificationTypes: {
-      kickoff: true,
-      goal: true,
-      halfTime: true,
-      fullTime: true,
-      summary: true,
-      reminder: true,
-    },
     poolIds: getDemoPoolIds(userId),
     createdAt,
   };
@@ -100,18 +89,7 @@ function buildPoolWrites(demoPool: DemoPool, profiles: User[], createdAt: number
   ];
 }
 
-async function commitWrites(writes: DocumentWrite[]): Promise<void> {
-  for (const batchWrites of chunk(writes, 500)) {
-    const batch = getFirestore().batch();
-    for (const { reference, fields } of batchWrites) batch.set(reference, encodeDocument(fields));
-    await batch.commit();
-  }
-}
-
-/**
- * Creates the test logins, the demo fans, their pools and their predictions. Nothing is scored
- * here: `onMatchFinished` does that when the first refresh stores the matches.
- */
+/** Creates the test logins and the demo fans, with their pools and unscored predictions. */
 export async function seedDemoData({ matches, now }: DemoTournament): Promise<void> {
   const firstSignUpAt = Math.min(now, ...matches.map(({ kickoffUtc }) => kickoffUtc)) - 7 * DAY_MS;
   const profiles = DEMO_FANS.map((fan, index) =>
@@ -122,6 +100,10 @@ export async function seedDemoData({ matches, now }: DemoTournament): Promise<vo
   await commitWrites([
     ...profiles.flatMap(buildProfileWrites),
     ...DEMO_POOLS.flatMap((pool) => buildPoolWrites(pool, profiles, firstSignUpAt + DAY_MS)),
+    ...DEMO_FOLLOWS.map((follow) => ({
+      reference: getFirestore().doc(`follows/${getFollowId(follow.userId, follow.targetId)}`),
+      fields: follow,
+    })),
     ...buildDemoPredictions(matches, now).map(({ id, ...fields }) => ({
       reference: getPredictionReference(id),
       fields,

@@ -31,7 +31,12 @@ const writeOperations = [
 ];
 
 beforeEach(() =>
-  Promise.all([seedUser(), seedUser({ id: 'user-2' }), seedDocument(PLAYER_PATH, playerFollow)]),
+  Promise.all([
+    seedUser(),
+    seedUser({ id: 'user-2' }),
+    seedDocument('players/BRA-07', { teamId: 'BRA' }),
+    seedDocument(PLAYER_PATH, playerFollow),
+  ]),
 );
 
 describe.each([...readOperations, ...writeOperations])('%s', (_operation, runOperation) => {
@@ -62,13 +67,19 @@ it.each([
   ['the userId of another user', { ...teamFollow, userId: 'user-2' }],
   ['a targetId that differs from the id', { ...teamFollow, targetId: 'ARG', teamId: 'ARG' }],
   ['a teamId that differs from a TEAM target', { ...teamFollow, teamId: 'ARG' }],
-  ['an oversized teamId', { ...teamFollow, targetType: 'PLAYER', teamId: 'X'.repeat(41) }],
   ['an unknown targetType', { ...teamFollow, targetType: 'COACH' }],
   ['a string notify', { ...teamFollow, notify: 'yes' }],
   ['a missing field', omit(teamFollow, ['notify'])],
   ['an unknown field', { ...teamFollow, note: 'text' }],
 ])('denies a create with %s', async (_description, follow) => {
   await assertFails(getClient('user-1').doc(TEAM_PATH).set(follow));
+});
+
+it.each([
+  ['an unknown player', { ...playerFollow, targetId: 'BRA-99' }],
+  ['a malformed team id', { ...teamFollow, targetId: 'BRAZIL', teamId: 'BRAZIL' }],
+])('denies a follow of %s', async (_description, follow) => {
+  await assertFails(getClient('user-1').doc(`follows/user-1_${follow.targetId}`).set(follow));
 });
 
 it('denies an update of teamId', async () => {
