@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 
+import { parseSlot } from '../../domain/bracket/slot';
 import { formatScore, type Match } from '../../domain/tournament/match';
 import { formatMatchMinute } from '../../domain/tournament/matchEvent';
 
@@ -14,13 +15,21 @@ export function formatShortStageLabel({ stage, group }: Match, t: TFunction): st
 }
 
 /** Describes a knockout slot: `1A` is `Winner Group A`. */
-export function formatSlotLabel(slot: string, t: TFunction): string {
-  const origin = slot.slice(1);
-  if (slot.startsWith('1')) return t('common.slots.groupWinner', { group: origin });
-  if (slot.startsWith('2')) return t('common.slots.groupRunnerUp', { group: origin });
-  if (slot.startsWith('3')) return t('common.slots.thirdPlace', { groups: [...origin].join('/') });
-  if (slot.startsWith('W')) return t('common.slots.matchWinner', { number: origin });
-  return t('common.slots.matchLoser', { number: origin });
+export function formatSlotLabel(slotCode: string, t: TFunction): string {
+  const slot = parseSlot(slotCode);
+  if (!slot) return t('common.toBeDecided');
+  switch (slot.kind) {
+    case 'GROUP_RANK':
+      return t(slot.rank === 1 ? 'common.slots.groupWinner' : 'common.slots.groupRunnerUp', {
+        group: slot.group,
+      });
+    case 'THIRD_PLACED':
+      return t('common.slots.thirdPlace', { groups: slot.groups.join('/') });
+    case 'WINNER':
+      return t('common.slots.matchWinner', { number: slot.matchNumber });
+    case 'LOSER':
+      return t('common.slots.matchLoser', { number: slot.matchNumber });
+  }
 }
 
 function formatLiveStatus(match: Match, t: TFunction): string {
