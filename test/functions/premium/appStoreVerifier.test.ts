@@ -27,7 +27,12 @@ beforeEach(async () => {
 
 afterEach(() => store.close());
 
-function buildAnswer({ status = 1, environment = 'Production', renewal = {}, ...overrides } = {}) {
+function buildResponse({
+  status = 1,
+  environment = 'Production',
+  renewal = {},
+  ...overrides
+} = {}) {
   const transaction = {
     bundleId: 'app.noventa',
     productId: 'premium_monthly',
@@ -45,7 +50,7 @@ function buildAnswer({ status = 1, environment = 'Production', renewal = {}, ...
 
 it('identifies an active subscription by its original transaction', async () => {
   store.respond = ({ url }) =>
-    url === '/production/inApps/v1/subscriptions/2000000002' ? buildAnswer() : { status: 404 };
+    url === '/production/inApps/v1/subscriptions/2000000002' ? buildResponse() : { status: 404 };
 
   expect(await verifier.fetchSubscription(PURCHASE)).toEqual({
     originalReceipt: '2000000001',
@@ -57,7 +62,7 @@ it('identifies an active subscription by its original transaction', async () => 
 });
 
 it('authenticates with an ES256 token for the bundle id', async () => {
-  store.respond = () => buildAnswer();
+  store.respond = () => buildResponse();
 
   await verifier.fetchSubscription(PURCHASE);
 
@@ -74,36 +79,36 @@ it.each([
   ['revoked', { status: 5 }],
   ['refunded', { revocationDate: EXPIRES_AT - 1 }],
 ])('gives no access for a subscription that is %s', async (_state, overrides) => {
-  store.respond = () => buildAnswer(overrides);
+  store.respond = () => buildResponse(overrides);
 
   expect((await verifier.fetchSubscription(PURCHASE)).activeUntil).toBeNull();
 });
 
 it('keeps access until the end of a grace period', async () => {
   store.respond = () =>
-    buildAnswer({ status: 4, renewal: { gracePeriodExpiresDate: GRACE_PERIOD_END } });
+    buildResponse({ status: 4, renewal: { gracePeriodExpiresDate: GRACE_PERIOD_END } });
 
   expect((await verifier.fetchSubscription(PURCHASE)).activeUntil).toBe(GRACE_PERIOD_END);
 });
 
 it.each([401, 404])('asks the sandbox when production returns %i', async (status) => {
   store.respond = ({ url }) =>
-    url.startsWith('/sandbox') ? buildAnswer({ environment: 'Sandbox' }) : { status };
+    url.startsWith('/sandbox') ? buildResponse({ environment: 'Sandbox' }) : { status };
 
   expect((await verifier.fetchSubscription(PURCHASE)).isSandbox).toBe(true);
 });
 
 it.each([
   ['RECEIPT_INVALID', 'an unknown transaction', { status: 404 }],
-  ['RECEIPT_INVALID', 'another app', buildAnswer({ bundleId: 'com.example.other' })],
-  ['RECEIPT_INVALID', 'another product', buildAnswer({ productId: 'other' })],
+  ['RECEIPT_INVALID', 'another app', buildResponse({ bundleId: 'com.example.other' })],
+  ['RECEIPT_INVALID', 'another product', buildResponse({ productId: 'other' })],
   ['STORE_UNAVAILABLE', 'a refused key', { status: 401 }],
   ['STORE_UNAVAILABLE', 'status 429', { status: 429 }],
   ['STORE_UNAVAILABLE', 'status 500', { status: 500 }],
   ['STORE_UNAVAILABLE', 'an HTML body', { body: '<html></html>' }],
   ['STORE_UNAVAILABLE', 'a dropped connection', null],
-])('rejects with %s for %s', async (code, _condition, answer) => {
-  store.respond = () => answer;
+])('rejects with %s for %s', async (code, _condition, response) => {
+  store.respond = () => response;
 
   await expect(verifier.fetchSubscription(PURCHASE)).rejects.toMatchObject({ code });
 });

@@ -19,7 +19,7 @@ beforeEach(async () => {
 
 afterEach(() => store.close());
 
-function buildAnswer(overrides = {}) {
+function buildResponse(overrides = {}) {
   const body = {
     subscriptionState: 'SUBSCRIPTION_STATE_ACTIVE',
     acknowledgementState: 'ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED',
@@ -30,7 +30,7 @@ function buildAnswer(overrides = {}) {
 }
 
 it('looks the purchase token up under the package name', async () => {
-  store.respond = () => buildAnswer();
+  store.respond = () => buildResponse();
 
   await verifier.fetchSubscription(PURCHASE);
 
@@ -44,7 +44,7 @@ it('looks the purchase token up under the package name', async () => {
 });
 
 it('reports an active subscription', async () => {
-  store.respond = () => buildAnswer({ linkedPurchaseToken: 'previous-token' });
+  store.respond = () => buildResponse({ linkedPurchaseToken: 'previous-token' });
 
   expect(await verifier.fetchSubscription(PURCHASE)).toEqual({
     originalReceipt: 'token.AO-J1_a',
@@ -63,19 +63,19 @@ it.each([
   ['SUBSCRIPTION_STATE_PAUSED', null],
   ['SUBSCRIPTION_STATE_PENDING', null],
 ])('maps %s to the activeUntil %p', async (subscriptionState, expectedActiveUntil) => {
-  store.respond = () => buildAnswer({ subscriptionState });
+  store.respond = () => buildResponse({ subscriptionState });
 
   expect((await verifier.fetchSubscription(PURCHASE)).activeUntil).toBe(expectedActiveUntil);
 });
 
 it('marks a test purchase as sandbox', async () => {
-  store.respond = () => buildAnswer({ testPurchase: {} });
+  store.respond = () => buildResponse({ testPurchase: {} });
 
   expect((await verifier.fetchSubscription(PURCHASE)).isSandbox).toBe(true);
 });
 
 it('acknowledges a new purchase', async () => {
-  store.respond = () => buildAnswer({ acknowledgementState: 'ACKNOWLEDGEMENT_STATE_PENDING' });
+  store.respond = () => buildResponse({ acknowledgementState: 'ACKNOWLEDGEMENT_STATE_PENDING' });
   const subscription = await verifier.fetchSubscription(PURCHASE);
 
   await subscription.acknowledge();
@@ -89,13 +89,13 @@ it('acknowledges a new purchase', async () => {
 it.each([
   ['RECEIPT_INVALID', 'a malformed token', { status: 400 }],
   ['RECEIPT_INVALID', 'a long-expired token', { status: 410 }],
-  ['RECEIPT_INVALID', 'another product', buildAnswer({ lineItems: [{ productId: 'other' }] })],
+  ['RECEIPT_INVALID', 'another product', buildResponse({ lineItems: [{ productId: 'other' }] })],
   ['STORE_UNAVAILABLE', 'a missing permission', { status: 403 }],
   ['STORE_UNAVAILABLE', 'status 503', { status: 503 }],
   ['STORE_UNAVAILABLE', 'truncated JSON', { body: '{"lineItems":[' }],
   ['STORE_UNAVAILABLE', 'a dropped connection', null],
-])('rejects with %s for %s', async (code, _condition, answer) => {
-  store.respond = () => answer;
+])('rejects with %s for %s', async (code, _condition, response) => {
+  store.respond = () => response;
 
   await expect(verifier.fetchSubscription(PURCHASE)).rejects.toMatchObject({ code });
 });
