@@ -128,7 +128,7 @@ export const StandingsTableRow = memo(function StandingsTableRow({
       style={[styles.row, isHighlighted && { backgroundColor: colors.surfaceVariant }]}
     >
       <View style={[styles.marker, zone && { backgroundColor: ZONE_COLORS[zone] }]} />
-      <Cell text={String(row.rank)} width={22} variant="label" color="textMuted" />
+      <Cell text={String(row.rank)} width={24} variant="label" color="textMuted" />
       <Flag teamId={row.teamId} width={22} />
       <AppText
         variant={isNarrow ? 'label' : 'rowLabel'}

@@ -2,12 +2,13 @@ import type { Match, Stage } from '../tournament/match';
 import { buildBracketRounds, isRoundComplete } from './bracketRounds';
 import type { Point, Rectangle, Size } from './viewport';
 
-export const NODE_HEIGHT = 96;
+export const NODE_HEIGHT = 104;
 export const HEADING_HEIGHT = 24;
 
 const ROW_PITCH = NODE_HEIGHT + 12;
+// Three compact columns or two regular ones fill a screen 390 wide.
 const COMPACT_NODE_WIDTH = 106;
-const REGULAR_NODE_WIDTH = 168;
+const REGULAR_NODE_WIDTH = 169;
 const TREE_GUTTER_WIDTH = 20;
 const CONVERGING_GUTTER_WIDTH = 64;
 const PADDING = 16;

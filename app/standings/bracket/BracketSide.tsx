@@ -16,18 +16,28 @@ import { formatSlotLabel } from '../../../lib/i18n/matchLabels';
 import { selectTeam } from '../../../store/tournament';
 import { BracketText } from './BracketText';
 
+const FLAG_WIDTH = 20;
+
 function UndecidedSide({ slot }: { slot: string | null }): ReactElement {
   const { t } = useTranslation();
   return (
-    <View style={styles.undecidedSide}>
-      <BracketText variant="caption" color="textSecondary" style={styles.tightLine}>
-        {t('common.toBeDecided')}
-      </BracketText>
-      {slot !== null && (
-        <BracketText variant="caption" color="textMuted" style={[styles.tightLine, styles.origin]}>
-          {formatSlotLabel(slot, t)}
+    <View style={styles.side}>
+      <Flag teamId={null} width={FLAG_WIDTH} />
+      <View style={[styles.teamName, styles.undecidedTeam]}>
+        <BracketText variant="label" color="textSecondary" style={styles.tightLine}>
+          {t('common.toBeDecided')}
         </BracketText>
-      )}
+        {slot !== null && (
+          <BracketText
+            variant="caption"
+            color="textMuted"
+            adjustsFontSizeToFit
+            style={styles.origin}
+          >
+            {formatSlotLabel(slot, t)}
+          </BracketText>
+        )}
+      </View>
     </View>
   );
 }
@@ -51,7 +61,7 @@ export function BracketSide({ match, side, isCompact }: BracketSideProps): React
   const color = hasLost ? 'textMuted' : 'textPrimary';
   return (
     <View style={styles.side}>
-      <Flag teamId={teamId} width={20} />
+      <Flag teamId={teamId} width={FLAG_WIDTH} />
       <BracketText
         variant="label"
         color={color}
@@ -76,8 +86,9 @@ export function BracketSide({ match, side, isCompact }: BracketSideProps): React
 
 const styles = StyleSheet.create({
   side: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 1 },
-  undecidedSide: { flex: 1, justifyContent: 'center' },
   tightLine: { lineHeight: 15 },
-  origin: { fontWeight: '400' },
+  origin: { lineHeight: 14, fontWeight: '400' },
   teamName: { flex: 1, marginLeft: 5 },
+  // The longest origins need the card's padding too.
+  undecidedTeam: { marginRight: -6 },
 });

@@ -31,7 +31,7 @@ async function restartWithoutFollows({ page }) {
 }
 
 export const scenes = [
-  { name: 'standings-live', path: 'standings', userId: FOLLOWER_ID },
+  { name: 'standings-live', path: 'standings?group=C', userId: FOLLOWER_ID },
   { name: 'standings-offline', path: 'standings?group=B', prepare: goOffline },
   {
     name: 'standings-thirds',
