@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { Banner } from '../../components/Banner';
 import { Icon, type IconName } from '../../components/Icon';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
-import { Banner } from '../../components/Banner';
 import { Toggle } from '../../components/Toggle';
 import { SPACING } from '../../constants/theme';
 import { NOTIFICATION_TYPES, type NotificationType, type User } from '../../domain/accounts/user';

@@ -87,13 +87,9 @@ export function OfferView({ onActivated }: { onActivated(): void }): ReactElemen
 
   if (offer.errorCode) {
     const isOffline = offer.errorCode === 'NETWORK_UNAVAILABLE';
-    const footer = (
-      <Button
-        label={t('common.retry')}
-        accent="pools"
-        isDisabled={isOffline}
-        onPress={offer.retry}
-      />
+    // The plans reload by themselves when the connection returns.
+    const footer = !isOffline && (
+      <Button label={t('common.retry')} accent="pools" onPress={offer.retry} />
     );
     return (
       <PremiumLayout footer={footer}>

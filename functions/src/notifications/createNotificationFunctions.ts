@@ -5,6 +5,7 @@ import { onTaskDispatched, type TaskQueueOptions } from 'firebase-functions/task
 
 import { detectNotificationEvents } from '../../../domain/notifications/notificationEvent';
 import { pushTokenSchema } from '../../../domain/notifications/push';
+import { MINUTE_MS } from '../../../domain/time';
 import { matchSchema } from '../../../domain/tournament/match';
 import { createAuthenticatedCallable, createPublicCallable } from '../shared/callable';
 import { parseDocument } from '../shared/documents';
@@ -29,7 +30,10 @@ export interface NotificationServices {
   pushSecrets: SecretParam[];
 }
 
-// Nine attempts span about 8 minutes, after which a live notification is out of date.
+// A trigger is retried for up to a day, but a live notification is out of date within minutes.
+const MAX_TRIGGER_AGE_MS = 10 * MINUTE_MS;
+
+// Nine attempts span about 8 minutes.
 const SCAN_TASK_OPTIONS: TaskQueueOptions = {
   retryConfig: { ...TASK_OPTIONS.retryConfig, maxAttempts: 9 },
   timeoutSeconds: TASK_TIMEOUT_SECONDS,
@@ -47,7 +51,8 @@ export function createNotificationFunctions(services: NotificationServices): Fun
   return {
     dispatchNotification: onDocumentUpdated(
       { document: 'matches/{matchId}', retry: true, timeoutSeconds: TASK_TIMEOUT_SECONDS },
-      async ({ data }) => {
+      async ({ data, time }) => {
+        if (Date.now() - Date.parse(time) > MAX_TRIGGER_AGE_MS) return;
         const before = data && parseDocument(data.before, matchSchema);
         const after = data && parseDocument(data.after, matchSchema);
         if (!before || !after) return;

@@ -3,7 +3,7 @@ import { getMessaging } from 'firebase-admin/messaging';
 import { defineSecret, defineString } from 'firebase-functions/params';
 import * as z from 'zod';
 
-import { readSettings } from './readSettings';
+import { readSettings } from '../shared/readSettings';
 import { registerStartupCheck } from '../shared/startupChecks';
 import type { NotificationServices } from './createNotificationFunctions';
 import { createFcmPushGateway } from './fcmPushGateway';

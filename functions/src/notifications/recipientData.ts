@@ -1,6 +1,5 @@
 import { chunk } from 'es-toolkit';
 import { getFirestore } from 'firebase-admin/firestore';
-import type * as z from 'zod';
 
 import { userSchema, type User } from '../../../domain/accounts/user';
 import type { Fixture } from '../../../domain/notifications/pushPayloads';
@@ -12,20 +11,10 @@ import {
 } from '../../../domain/pools/prediction';
 import type { Match } from '../../../domain/tournament/match';
 import { teamSchema } from '../../../domain/tournament/team';
-import { parseDocument, parseDocuments } from '../shared/documents';
+import { parseDocuments } from '../shared/documents';
+import { readDocuments } from '../shared/readDocuments';
 
 const MAX_IN_FILTER_SIZE = 30;
-
-/** Reads `paths` in one request, and omits the documents that do not exist. */
-export async function readDocuments<Value>(
-  paths: string[],
-  schema: z.ZodType<Value>,
-): Promise<Value[]> {
-  if (paths.length === 0) return [];
-  const firestore = getFirestore();
-  const snapshots = await firestore.getAll(...paths.map((path) => firestore.doc(path)));
-  return snapshots.flatMap((snapshot) => parseDocument(snapshot, schema) ?? []);
-}
 
 export function readUsers(userIds: string[]): Promise<User[]> {
   const paths = userIds.map((userId) => `users/${userId}`);

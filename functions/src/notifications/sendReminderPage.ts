@@ -13,17 +13,12 @@ import {
 import { instantSchema } from '../../../domain/time';
 import type { Match } from '../../../domain/tournament/match';
 import { encodeDocument } from '../shared/documents';
+import { readDocuments } from '../shared/readDocuments';
 import { deliverOnce } from './deliveryRecords';
 import { queryUpcomingMatches } from './enqueueDueReminders';
 import type { ReminderPage } from './notificationTasks';
 import type { PushGateway } from './PushGateway';
-import {
-  isInPrivatePool,
-  readDocuments,
-  readFixture,
-  readPredictions,
-  readUsers,
-} from './recipientData';
+import { isInPrivatePool, readFixture, readPredictions, readUsers } from './recipientData';
 import { sendPushes, type Push } from './sendPushes';
 
 const reminderSchema = z.object({

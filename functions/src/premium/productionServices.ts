@@ -3,7 +3,7 @@ import { defineSecret, defineString } from 'firebase-functions/params';
 import * as z from 'zod';
 
 import { DomainError } from '../../../domain/errors';
-import { readSettings } from '../notifications/readSettings';
+import { readSettings } from '../shared/readSettings';
 import { registerStartupCheck } from '../shared/startupChecks';
 import type { PremiumServices } from './createPremiumFunctions';
 import { createPlayStoreVerifier } from './playStoreVerifier';

@@ -2,6 +2,7 @@ import { chunk, range } from 'es-toolkit';
 import { getFirestore } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 
+import { HOUR_MS } from '../../../domain/time';
 import { encodeDocument } from '../../../functions/src/shared/documents';
 import { buildUser } from '../../support/builders';
 import { createNotificationBackend } from '../../support/notificationBackend';
@@ -119,6 +120,16 @@ describe('paging', () => {
 
     expect(pushGateway.listTokenValues()).toEqual(['token-ben']);
   });
+});
+
+it('drops a trigger that is retried an hour late', async () => {
+  await seedFollower('ana');
+  const event = await writeMatch(buildLiveMatch([buildGoal()]));
+  const time = new Date(Date.now() - HOUR_MS).toISOString();
+
+  await functions.dispatchNotification.run({ ...event, time });
+
+  expect(taskQueue.pendingTasks).toEqual([]);
 });
 
 describe('a repeated page task', () => {
