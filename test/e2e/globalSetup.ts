@@ -1,0 +1,1 @@
+export { startPreviewServer as default } from '../../dev/previewServer';
