@@ -8,8 +8,9 @@ import { replayFeed } from '../replay/replayFeed';
 import { createReplayState, writeReplayState } from '../replay/replayState';
 import { parseStartTime } from '../replay/startTime';
 import { clearEmulatorData, runWithoutTriggers } from './emulatorAdmin';
+import { runScheduledFunction } from './scheduledFunctions';
 
-/** Replaces the emulators' data with a new replay and the scored demo pools. */
+/** Replaces the emulators' data with a new replay, the scored demo pools and the due reports. */
 export async function seedBackend(startTimeOption: string): Promise<void> {
   const now = Date.now();
   const replayState = createReplayState(parseStartTime(startTimeOption, now), now);
@@ -27,4 +28,5 @@ export async function seedBackend(startTimeOption: string): Promise<void> {
       await scoreMatch(cloudTaskQueue, match.id);
     }
   });
+  await runScheduledFunction('generateReports');
 }

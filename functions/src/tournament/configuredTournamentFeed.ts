@@ -8,15 +8,18 @@ import type { TournamentFeed } from './TournamentFeed';
 const FEED_TIMEOUT_MS = 10 * SECOND_MS;
 const MAX_FEED_SIZE_BYTES = 5_000_000;
 
-const feedUrlSchema = z.url({ protocol: /^https$/ });
+export const feedSettingsSchema = z.object({
+  TOURNAMENT_FEED_URL: z
+    .literal('')
+    .or(z.url({ protocol: /^https$/, error: 'Must be empty or an https URL' })),
+});
 
-/** The feed at `url`, or the bundled final results when `url` is empty. */
-export function createConfiguredTournamentFeed(url: string): TournamentFeed {
+/** The feed at the configured URL, or the bundled final results when there is none. */
+export function createConfiguredTournamentFeed(
+  settings: z.infer<typeof feedSettingsSchema>,
+): TournamentFeed {
+  const url = settings.TOURNAMENT_FEED_URL;
   if (url === '') return { fetchDocument: async () => getFinalResults() };
-  // The value stays out of the message, since its query string can hold an access token.
-  if (!feedUrlSchema.safeParse(url).success) {
-    throw new Error('TOURNAMENT_FEED_URL must be empty or an https URL');
-  }
   return createHttpTournamentFeed({
     url,
     timeoutMs: FEED_TIMEOUT_MS,

@@ -1,8 +1,9 @@
 import { once } from 'es-toolkit';
 import { defineString } from 'firebase-functions/params';
 
+import { readSettings } from '../shared/readSettings';
 import { registerStartupCheck } from '../shared/startupChecks';
-import { createConfiguredTournamentFeed } from './configuredTournamentFeed';
+import { createConfiguredTournamentFeed, feedSettingsSchema } from './configuredTournamentFeed';
 import type { TournamentServices } from './createTournamentFunctions';
 
 const feedUrl = defineString('TOURNAMENT_FEED_URL', {
@@ -11,7 +12,9 @@ const feedUrl = defineString('TOURNAMENT_FEED_URL', {
 });
 
 export function createTournamentServices(): TournamentServices {
-  const getFeed = once(() => createConfiguredTournamentFeed(feedUrl.value()));
+  const getFeed = once(() =>
+    createConfiguredTournamentFeed(readSettings([feedUrl], feedSettingsSchema)),
+  );
   registerStartupCheck(getFeed);
   return { tournamentFeed: { fetchDocument: () => getFeed().fetchDocument() } };
 }
