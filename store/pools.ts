@@ -21,7 +21,11 @@ const poolsStateSchema = z.object({
 });
 type PoolsState = z.infer<typeof poolsStateSchema>;
 
-export const poolsCacheFormat: CacheFormat<PoolsState> = { version: 1, schema: poolsStateSchema };
+// A restart abandons a request in flight.
+export const poolsCacheFormat: CacheFormat<PoolsState> = {
+  version: 1,
+  schema: poolsStateSchema.transform((state) => ({ ...state, globalRankRequest: null })),
+};
 
 const initialState: PoolsState = {
   lastOpenedPoolId: null,

@@ -6,6 +6,7 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
+import { ListCard } from '../../components/ListCard';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { hasFinalFinished } from '../../domain/pools/predictionSchedule';
@@ -77,7 +78,13 @@ function PoolDetail({ leaderboard, subscription, isNew }: PoolDetailProps): Reac
       )}
       {isNew && <InviteCard pool={pool} />}
       {isTournamentOver && leader && leader.points > 0 && <WinnerCard winner={leader} />}
-      {isLive && liveMatches.map((match) => <LiveMatchLink key={match.id} match={match} />)}
+      {isLive && (
+        <ListCard>
+          {liveMatches.map((match) => (
+            <LiveMatchLink key={match.id} match={match} />
+          ))}
+        </ListCard>
+      )}
       {isLive && (
         <SegmentedControl<RankingView>
           options={RANKING_VIEWS.map((value) => ({

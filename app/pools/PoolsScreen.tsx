@@ -14,15 +14,18 @@ import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SPACING } from '../../constants/theme';
+import { GLOBAL_POOL_ID } from '../../domain/pools/pool';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSignInPrompt } from '../../hooks/useSignInPrompt';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectIsOnline } from '../../store/device';
 import { selectPendingAction, selectUserId } from '../../store/session';
 import { useGlobalRank } from './hooks/useGlobalRank';
+import { useMembership } from './hooks/useMembers';
 import { PoolList } from './PoolList';
 import { PredictionProgressCard } from './predictions/PredictionProgressCard';
 import { SaveFailureNotices } from './predictions/SaveFailureNotices';
+import { ExactHitConfetti } from './results/ExactHitConfetti';
 import { PointRules, ScoringRulesSheet } from './ScoringRules';
 import { GuestState } from './states/GuestState';
 import { PoolConnectionBanner } from './states/PoolConnectionBanner';
@@ -73,6 +76,11 @@ function GlobalLeaderboardCard({ userId }: { userId: string }): ReactElement {
       onPress={() => navigation.navigate('GlobalLeaderboard')}
     />
   );
+}
+
+function GlobalPoolConfetti({ userId }: { userId: string }): ReactElement | null {
+  const { data: membership } = useMembership(GLOBAL_POOL_ID, userId);
+  return membership ? <ExactHitConfetti exactHits={membership.exactHits} /> : null;
 }
 
 function SignedInContent({ userId }: { userId: string }): ReactElement {
@@ -139,6 +147,7 @@ export function PoolsScreen(): ReactElement {
         {userId === null ? <GuestContent /> : <SignedInContent userId={userId} />}
         <AdSlot />
       </ScrollContent>
+      {userId !== null && <GlobalPoolConfetti userId={userId} />}
       {isRulesSheetOpen && <ScoringRulesSheet onClose={() => setIsRulesSheetOpen(false)} />}
     </Screen>
   );

@@ -16,7 +16,9 @@ export function listMatchesToPredict(matches: readonly Match[], now: number): Ma
 
 /** The open matches that lock within 24 hours of the next lock. `matches` is in kickoff order. */
 export function listNextMatchesToLock(matches: readonly Match[], now: number): Match[] {
-  const openMatches = matches.filter((match) => match.kickoffUtc > now && isMatchOpen(match, now));
+  const openMatches = matches.filter(
+    (match) => match.isKickoffConfirmed && isMatchOpen(match, now),
+  );
   const [firstMatch] = openMatches;
   if (!firstMatch) return [];
   return openMatches.filter(({ kickoffUtc }) => kickoffUtc < firstMatch.kickoffUtc + DAY_MS);

@@ -3,11 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { LiveIndicator } from '../../../components/LiveIndicator';
 import { SpringPressable } from '../../../components/SpringPressable';
-import { SPACING } from '../../../constants/theme';
+import { MIN_TOUCH_SIZE, SPACING } from '../../../constants/theme';
 import type { Match } from '../../../domain/tournament/match';
 import { useMatchDescription } from '../../../hooks/useMatchDescription';
 import { formatShortStatus } from '../../../lib/i18n/matchLabels';
@@ -23,27 +22,27 @@ export function LiveMatchLink({ match }: { match: Match }): ReactElement {
     <SpringPressable
       aria-label={description}
       onPress={() => navigation.navigate('MatchDetail', { matchId: match.id, tab: 'pools' })}
+      style={styles.row}
     >
-      <Card style={styles.card}>
-        <View style={styles.status}>
-          <LiveIndicator label={status ?? t('common.live')} />
-        </View>
-        <MatchScoreline match={match} />
-        <View style={styles.chevron}>
-          <Icon name="chevron-forward" size={18} color="textMuted" />
-        </View>
-      </Card>
+      <View style={styles.status}>
+        <LiveIndicator label={status ?? t('common.live')} />
+      </View>
+      <MatchScoreline match={match} />
+      <View style={styles.chevron}>
+        <Icon name="chevron-forward" size={18} color="textMuted" />
+      </View>
     </SpringPressable>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
+  row: {
+    minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: SPACING.xs,
-    paddingVertical: SPACING.md,
+    paddingHorizontal: SPACING.xs,
   },
   status: { minWidth: 56 },
   chevron: { width: 56, flexShrink: 1, alignItems: 'flex-end' },

@@ -12,7 +12,7 @@ export function WinnerCard({ winner }: { winner: Membership }): ReactElement {
   const { t } = useTranslation();
   const points = t('pools.points', { count: winner.points });
   return (
-    <Card accessible style={styles.card}>
+    <Card accessible role="summary" style={styles.card}>
       <Illustration name="trophy" size={64} />
       <AppText variant="label" color="pools" style={styles.label}>
         {t('pools.winner.label')}

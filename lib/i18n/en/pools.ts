@@ -66,8 +66,7 @@ export const pools = {
   },
   predictOnce: {
     title: 'Predict once',
-    description:
-      'Your open predictions are copied to this pool. Points count from the day you join.',
+    description: 'Your open predictions are copied to this pool. Points count from when you join.',
   },
   invite: {
     code: 'Invite code',

@@ -1,0 +1,48 @@
+import {
+  findFirstScore,
+  getPredictionCoverage,
+  stepScore,
+} from '../../../domain/pools/predictionEditing';
+
+const HOME_WIN = { home: 2, away: 1 };
+const DRAW = { home: 1, away: 1 };
+
+describe('stepScore', () => {
+  it.each([
+    [null, 'home', 1, { home: 1, away: 0 }],
+    [null, 'away', 1, { home: 0, away: 1 }],
+    [null, 'home', -1, { home: 0, away: 0 }],
+    [{ home: 2, away: 1 }, 'away', -1, { home: 2, away: 0 }],
+    [{ home: 0, away: 1 }, 'home', -1, { home: 0, away: 1 }],
+    [{ home: 20, away: 1 }, 'home', 1, { home: 20, away: 1 }],
+  ])('steps %j on the %s side by %d', (score, side, step, expectedScore) => {
+    expect(stepScore(score, side, step)).toEqual(expectedScore);
+  });
+});
+
+describe('getPredictionCoverage', () => {
+  it.each([
+    ['NONE', {}],
+    ['PARTIAL', { office: DRAW }],
+    ['COMPLETE', { global: DRAW, office: { home: 1, away: 1 } }],
+    ['CONFLICTING', { global: DRAW, office: HOME_WIN }],
+  ])('is %s for %j', (expectedCoverage, scoresByPool) => {
+    expect(getPredictionCoverage(scoresByPool, ['global', 'office'])).toBe(expectedCoverage);
+  });
+
+  it('ignores a pool outside poolIds', () => {
+    expect(getPredictionCoverage({ global: DRAW, office: HOME_WIN }, ['office'])).toBe('COMPLETE');
+  });
+});
+
+describe('findFirstScore', () => {
+  it('follows the order of poolIds', () => {
+    const scoresByPool = { office: HOME_WIN, global: DRAW };
+
+    expect(findFirstScore(scoresByPool, ['global', 'office'])).toEqual({ home: 1, away: 1 });
+  });
+
+  it('returns null when no pool in poolIds has a score', () => {
+    expect(findFirstScore({ office: HOME_WIN }, ['global'])).toBeNull();
+  });
+});

@@ -1,0 +1,155 @@
+import { reloadWithStorage } from '../reloadWithStorage';
+
+const OWNER = { userId: 'test-owner' };
+const PREMIUM_MEMBER = { userId: 'test-premium' };
+const FAN_WITHOUT_POOLS = { userId: 'fan-1' };
+const POOL_PATH = 'pool/sunday-league';
+
+function pressControl(translationKey, role = 'button') {
+  return ({ page, t }) => page.getByRole(role, { name: t(translationKey), exact: true }).click();
+}
+
+function goOfflineAfter(text) {
+  return async ({ page }) => {
+    await page.getByText(text).filter({ visible: true }).first().waitFor();
+    await page.context().setOffline(true);
+  };
+}
+
+function waitForProfile(page) {
+  return page.waitForFunction("localStorage['noventa.session']?.includes('poolIds')");
+}
+
+/** Restarts the app with its stored session, while Firestore never answers. */
+async function reloadWithoutFirestore({ page }) {
+  await waitForProfile(page);
+  await page.route(/google\.firestore/, () => {});
+  await page.reload({ timeout: 120_000 });
+}
+
+async function restoreFailedDrafts({ page }) {
+  const draft = { scoresByPool: { 'sunday-league': { home: 10, away: 12 } }, status: 'FAILED' };
+  const entry = { version: 1, value: { M049: draft, M053: draft } };
+  await reloadWithStorage(page, 'noventa.predictionDrafts', JSON.stringify(entry));
+}
+
+async function createPool({ page, t }) {
+  await page.getByRole('textbox').fill('The Office');
+  await pressControl('pools.create.submit')({ page, t });
+  await page.getByText(t('pools.invite.readyTitle')).waitFor();
+}
+
+export const scenes = [
+  { name: 'pools', path: 'pools', ...OWNER },
+  { name: 'pools-guest', path: 'pools' },
+  { name: 'pools-empty', path: 'pools', ...FAN_WITHOUT_POOLS },
+  { name: 'pools-offline', path: 'pools', ...OWNER, prepare: goOfflineAfter('Sunday League') },
+  {
+    name: 'pools-offline-unloaded',
+    path: 'matches',
+    ...OWNER,
+    async prepare({ page, t }) {
+      await waitForProfile(page);
+      await page.context().setOffline(true);
+      await pressControl('common.tabs.Pools', 'tab')({ page, t });
+    },
+  },
+  { name: 'pools-scoring-sheet', path: 'pools', prepare: pressControl('pools.scoring.title') },
+  { name: 'pools-after-final', path: 'pools', startTime: 'after-final', ...PREMIUM_MEMBER },
+  { name: 'create-pool', path: 'create-pool', ...OWNER },
+  {
+    name: 'create-pool-invalid',
+    path: 'create-pool',
+    ...OWNER,
+    prepare: pressControl('pools.create.submit'),
+  },
+  { name: 'create-pool-done', path: 'create-pool', userId: 'fan-2', prepare: createPool },
+  { name: 'join-pool', path: 'join', ...OWNER },
+  { name: 'join-pool-guest', path: 'join/K7PX2M' },
+  {
+    name: 'join-pool-not-found',
+    path: 'join/K7PX2',
+    ...OWNER,
+    prepare: pressControl('pools.join.submit'),
+  },
+  { name: 'pool-detail-live', path: POOL_PATH, ...PREMIUM_MEMBER },
+  {
+    name: 'pool-detail-confirmed',
+    path: 'pool/familia',
+    ...OWNER,
+    prepare: pressControl('pools.leaderboard.confirmed', 'tab'),
+  },
+  {
+    name: 'pool-detail-image',
+    path: POOL_PATH,
+    ...OWNER,
+    prepare: pressControl('pools.image.title'),
+  },
+  { name: 'pool-detail-offline', path: POOL_PATH, ...OWNER, prepare: goOfflineAfter('Sofia') },
+  {
+    name: 'pool-detail-loading',
+    path: POOL_PATH,
+    ...OWNER,
+    prepare: reloadWithoutFirestore,
+  },
+  {
+    name: 'pool-detail-error',
+    path: POOL_PATH,
+    ...OWNER,
+    async prepare({ page, t }) {
+      await reloadWithoutFirestore({ page });
+      await page.getByText(t('common.loadFailed')).waitFor();
+    },
+  },
+  { name: 'pool-detail-not-found', path: POOL_PATH, ...FAN_WITHOUT_POOLS },
+  { name: 'pool-detail-winner', path: POOL_PATH, startTime: 'after-final', ...PREMIUM_MEMBER },
+  { name: 'pool-member', path: `${POOL_PATH}/member/friend-1`, ...OWNER },
+  { name: 'pool-member-global', path: 'pool/global/member/fan-3', ...OWNER },
+  {
+    name: 'pool-member-report',
+    path: `${POOL_PATH}/member/friend-1`,
+    ...OWNER,
+    prepare: pressControl('pools.member.report'),
+  },
+  { name: 'pool-settings', path: `${POOL_PATH}/settings`, ...OWNER },
+  { name: 'pool-settings-member', path: `${POOL_PATH}/settings`, ...PREMIUM_MEMBER },
+  {
+    name: 'pool-settings-delete',
+    path: `${POOL_PATH}/settings`,
+    ...OWNER,
+    prepare: pressControl('pools.delete.action'),
+  },
+  { name: 'global-leaderboard', path: 'leaderboard', ...FAN_WITHOUT_POOLS },
+  { name: 'predict', path: 'predict', ...OWNER },
+  { name: 'predict-premium', path: 'predict', ...PREMIUM_MEMBER },
+  { name: 'predict-guest', path: 'predict' },
+  { name: 'predict-results', path: 'predict?view=results', ...OWNER },
+  {
+    name: 'predict-offline',
+    path: 'predict',
+    ...OWNER,
+    prepare: ({ page, t }) => goOfflineAfter(t('predictions.status.COMPLETE'))({ page }),
+  },
+  { name: 'predict-loading', path: 'predict', ...OWNER, prepare: reloadWithoutFirestore },
+  {
+    name: 'predict-not-saved',
+    path: 'predict?poolId=sunday-league',
+    ...OWNER,
+    prepare: restoreFailedDrafts,
+  },
+  {
+    name: 'predict-conflict',
+    path: 'predict',
+    ...OWNER,
+    async prepare({ page, t }) {
+      await restoreFailedDrafts({ page });
+      const name = t('predictions.stepper.increase', { team: '' });
+      await page.getByRole('button', { name }).first().click();
+    },
+  },
+  { name: 'predict-after-final', path: 'predict', startTime: 'after-final', ...OWNER },
+  { name: 'match-pools-upcoming', path: 'match/M053?tab=pools', ...PREMIUM_MEMBER },
+  { name: 'match-pools-live', path: 'match/M049?tab=pools', ...OWNER },
+  { name: 'match-pools-finished', path: 'match/M051?tab=pools', ...FAN_WITHOUT_POOLS },
+  { name: 'match-pools-guest', path: 'match/M049?tab=pools' },
+];

@@ -1,0 +1,53 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { getFirestore } from 'firebase-admin/firestore';
+
+import finalSnapshot from '../../data/snapshots/final.json';
+import { computeTotals } from '../../domain/pools/scoring';
+import { seedMembers, seedPool } from './poolDocuments';
+import { renderApp } from './renderApp';
+import { seedDocument, seedFeedStatus, seedMatch, seedUser } from './seed';
+
+const GROUP_A_TEAMS = finalSnapshot.teams.filter(({ group }) => group === 'A');
+
+/** Seeds pool-1, "Sunday League". Marta (user-2) owns it, and joined before Alex (user-1). */
+export async function seedSundayLeague() {
+  await seedPool({ memberIds: ['user-2', 'user-1'] });
+  await seedMembers('global', ['user-1']);
+  await getFirestore().doc('memberships/pool-1_user-2').update({ displayName: 'Marta' });
+  const poolIds = ['global', 'pool-1'];
+  return {
+    owner: await seedUser({ id: 'user-2', displayName: 'Marta', poolIds }),
+    member: await seedUser({ id: 'user-1', displayName: 'Alex', poolIds }),
+  };
+}
+
+export function setMembershipPoints(membershipId, pointsByMatch) {
+  const fields = { pointsByMatch, ...computeTotals(pointsByMatch) };
+  return getFirestore().doc(`memberships/${membershipId}`).update(fields);
+}
+
+/** Seeds a tournament with one match per item of `matches`, and starts the app on it. */
+export async function renderAppWithMatches({ matches: matchOverrides = [{}], ...options }) {
+  const matches = await Promise.all(matchOverrides.map(seedMatch));
+  await Promise.all(
+    GROUP_A_TEAMS.map((team) =>
+      seedDocument(`teams/${team.id}`, { ...team, updatedAt: Date.now() }),
+    ),
+  );
+  await seedFeedStatus();
+  const snapshot = { teams: GROUP_A_TEAMS, players: [], matches, standings: [] };
+  return renderApp({ snapshot, ...options });
+}
+
+export function findEnabledButton(name) {
+  return screen.findByRole('button', { name, disabled: false });
+}
+
+export async function pressButton(name) {
+  fireEvent.press(await findEnabledButton(name));
+}
+
+export async function submitInviteCode(text) {
+  fireEvent.changeText(await screen.findByLabelText('Invite code'), text);
+  await pressButton('Join pool');
+}
