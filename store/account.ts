@@ -5,7 +5,6 @@ import { deleteMyData, updateProfile } from '../lib/api/profile';
 import type { AppServices } from '../lib/services/AppServices';
 import { applyTimeout } from '../lib/timeout';
 import type { AppThunk } from './createStore';
-import { unregisterPushDevice } from './pushRegistration';
 
 const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
 
@@ -16,12 +15,9 @@ export function saveDisplayName(userId: string, displayName: string): AppThunk<P
   };
 }
 
-/** `useSessionSync` clears the user's data from the device when the Auth session ends. */
+/** `useSessionSync` then clears the device, and `useNotificationSync` removes the push token. */
 export function signOutUser(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { firebase }) => {
-    await dispatch(unregisterPushDevice());
-    await endAuthSession(firebase);
-  };
+  return (_dispatch, _getState, { firebase }) => endAuthSession(firebase);
 }
 
 /** Apple requires an app to revoke its authorization when the account is deleted. */

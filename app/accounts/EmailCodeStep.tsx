@@ -1,12 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
-import { TextField } from '../../components/TextField';
-import { SPACING, TYPOGRAPHY } from '../../constants/theme';
 import { SIGN_IN_CODE_LENGTH, SIGN_IN_LINK_LIFETIME_MS } from '../../domain/accounts/emailSignIn';
 import type { ErrorCode } from '../../domain/errors';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
@@ -16,6 +13,7 @@ import { useToast } from '../../hooks/useToast';
 import { selectIsOnline } from '../../store/device';
 import type { EmailRequest } from '../../store/session';
 import { signInWithEmail } from '../../store/signIn';
+import { CodeField } from './CodeField';
 import { EmailStep, EmailStepHeading } from './EmailStep';
 import { RecipientButton } from './RecipientButton';
 import { ResendButton } from './ResendButton';
@@ -57,10 +55,7 @@ export function EmailCodeStep({
     void verification.runAction(() => dispatch(signInWithEmail({ code: digits, verifier })));
   }
 
-  // `maxLength` would cut a pasted "123 456" before its space is removed.
-  function changeCode(text: string): void {
-    const digits = text.replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH);
-    if (digits === code) return;
+  function changeCode(digits: string): void {
     setCode(digits);
     verification.clearError();
     if (canSubmitCode(digits)) submitCode(digits);
@@ -108,16 +103,10 @@ export function EmailCodeStep({
     >
       <Card>
         <EmailStepHeading title={t('accounts.code.title')} message={t('accounts.code.message')} />
-        <TextField
-          label={t('accounts.code.label')}
-          hint={t('accounts.code.hint')}
+        <CodeField
+          code={code}
           errorMessage={errorCode ? t(`errors.${errorCode}`) : undefined}
-          value={code}
-          onChangeText={changeCode}
-          autoFocus
-          autoComplete="one-time-code"
-          inputMode="numeric"
-          style={styles.codeInput}
+          onChange={changeCode}
         />
       </Card>
       <RecipientButton email={email} onPress={onChangeAddress} />
@@ -125,13 +114,3 @@ export function EmailCodeStep({
     </EmailStep>
   );
 }
-
-const styles = StyleSheet.create({
-  codeInput: {
-    minHeight: 64,
-    fontSize: TYPOGRAPHY.screenTitle.fontSize,
-    fontWeight: TYPOGRAPHY.screenTitle.fontWeight,
-    letterSpacing: SPACING.md,
-    textAlign: 'center',
-  },
-});

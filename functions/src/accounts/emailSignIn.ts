@@ -45,9 +45,11 @@ function listRateCounters(email: string, clientAddress: string): RateCounter[] {
 /** Counts the request against all counters, or against none when one is used up. */
 function consumeRateCounters(counters: RateCounter[]): Promise<void> {
   return getFirestore().runTransaction(async (transaction) => {
-    const pendingCounts = await Promise.all(
-      counters.map(({ limit, subject }) => checkRateLimit(transaction, limit, subject)),
-    );
+    const pendingCounts: (() => void)[] = [];
+    // The reads are sequential, so that none is in flight when a rejection rolls back.
+    for (const { limit, subject } of counters) {
+      pendingCounts.push(await checkRateLimit(transaction, limit, subject));
+    }
     for (const countAttempt of pendingCounts) countAttempt();
   });
 }

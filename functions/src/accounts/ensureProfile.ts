@@ -13,7 +13,10 @@ import { findAuthUser } from './authUsers';
 
 const GENERATED_NAME_PREFIXES: Record<Language, string> = { en: 'Fan', pt: 'Fã', es: 'Hincha' };
 
-function buildProfile(userId: string, { language, theme, timeZone }: EnsureProfileRequest): User {
+export function buildProfile(
+  userId: string,
+  { language, theme, timeZone }: EnsureProfileRequest,
+): User {
   return {
     id: userId,
     // The name is public on the global leaderboard, so it reveals nothing about the account.

@@ -2,6 +2,8 @@ import { defineSecret, defineString } from 'firebase-functions/params';
 import * as z from 'zod';
 
 import type { Operator } from '../pages/PageContext';
+import { readSettings } from '../shared/readSettings';
+import { registerStartupCheck } from '../shared/startupChecks';
 import type { AccountServices } from './createAccountFunctions';
 import { createSmtpMailer, type SmtpSettings } from './smtpMailer';
 
@@ -36,15 +38,12 @@ const settingsSchema = z.object({
   GOOGLE_PLAY_URL: optionalUrlSchema,
 });
 
-function readSettings(): z.infer<typeof settingsSchema> {
-  const values = PARAMETERS.map((parameter) => [parameter.name, parameter.value()]);
-  const result = settingsSchema.safeParse(Object.fromEntries(values));
-  if (result.success) return result.data;
-  throw new Error(`Invalid account settings:\n${z.prettifyError(result.error)}`);
+function readAccountSettings(): z.infer<typeof settingsSchema> {
+  return readSettings(PARAMETERS, settingsSchema);
 }
 
 function readSmtpSettings(): SmtpSettings {
-  const settings = readSettings();
+  const settings = readAccountSettings();
   const password = smtpPassword.value();
   if (!password) throw new Error('The secret SMTP_PASSWORD is empty');
   return {
@@ -57,7 +56,7 @@ function readSmtpSettings(): SmtpSettings {
 }
 
 function readOperator(): Operator {
-  const settings = readSettings();
+  const settings = readAccountSettings();
   const storeLinks = [
     { label: 'App Store', url: settings.APP_STORE_URL },
     { label: 'Google Play', url: settings.GOOGLE_PLAY_URL },
@@ -70,10 +69,11 @@ function readOperator(): Operator {
 }
 
 export function createAccountServices(): Omit<AccountServices, 'taskQueue'> {
+  registerStartupCheck(readAccountSettings);
   return {
     mailer: createSmtpMailer(readSmtpSettings),
     accountSecrets: [smtpPassword],
-    getPublicBaseUrl: () => readSettings().PUBLIC_BASE_URL,
+    getPublicBaseUrl: () => readAccountSettings().PUBLIC_BASE_URL,
     getOperator: readOperator,
     getAppLinkPrefix: () => APP_LINK_PREFIX,
   };

@@ -32,6 +32,7 @@ export const en: PageText = {
             'To count your daily assistant questions, we store a hash of your device’s identifier.',
             'To limit abuse, we count some requests under a hash of your IP address.',
             'When you report something, we store the reported text.',
+            'When you ask for a sign-in email, we store that address with the request.',
           ],
         },
         {
@@ -39,11 +40,11 @@ export const en: PageText = {
           items: [
             'Your email address, when you signed up and last signed in, and your Google or Apple account’s identifier if you use one. Google also passes on your name and photo, which the app never shows.',
             'Your display name, language, theme, time zone and notification settings.',
-            'Your phone’s push token if you allow notifications, and a record of the reminders that we sent you.',
+            'Your phone’s push token if you allow notifications, and the time of your last reminder.',
             'The teams and players that you follow.',
             'Your pools, predictions and points.',
             'Your questions to the assistant, its answers and your daily question count.',
-            'Your subscription’s store reference, plan and expiry date. We never see your payment details.',
+            'Your subscription’s store reference and expiry date. We never see your payment details.',
             'Which reports you sent, and reports that others sent about your names.',
           ],
         },
@@ -58,7 +59,7 @@ export const en: PageText = {
           items: [
             'Google (Firebase) runs sign-in, the database and our servers.',
             'Our email provider receives your address, to deliver sign-in emails.',
-            'Once you agree, our language model provider receives your questions, your recent conversation, your language and time zone, and your pool standings and predictions when the answer needs them. It never receives your account’s email address.',
+            'Once you agree, our language model provider receives your questions, your recent conversation, your language and time zone, and your pools’ names, members and points when you ask about them. It never receives your account’s email address.',
             'Apple and Google deliver notifications and handle purchases.',
           ],
           paragraphs: [
@@ -68,13 +69,13 @@ export const en: PageText = {
         {
           heading: 'How long we keep it',
           paragraphs: [
-            'Account data stays until you delete it. Sign-in requests and request counters are deleted automatically within a few days. Server logs, which can hold IP addresses and account identifiers, are kept for 30 days.',
+            'Account data stays until you delete it. Sign-in requests and counters are deleted automatically within a few days, and reports after 90 days. Server logs, which can hold IP addresses and account identifiers, are kept for 30 days.',
           ],
         },
         {
           heading: 'Your choices',
           paragraphs: [
-            'In Settings you can change your name, turn notifications off and delete your account with all its data. For a copy of your data, or any other request or complaint, write to us.',
+            'In Settings you can change your name, turn notifications off and delete your account with all its data. In Assistant you can clear your chat. For a copy of your data, or any other request or complaint, write to us.',
           ],
         },
       ],

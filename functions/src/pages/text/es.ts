@@ -31,7 +31,8 @@ export const es: PageText = {
             'Tus ajustes y tu historial de chat se quedan en tu teléfono.',
             'Para contar tus preguntas diarias al asistente, guardamos un hash del identificador de tu dispositivo.',
             'Para limitar abusos, contamos algunas solicitudes con un hash de tu dirección IP.',
-            'Cuando denuncias algo, guardamos el texto denunciado.',
+            'Cuando reportas algo, guardamos el texto reportado.',
+            'Cuando pides un correo de acceso, guardamos la dirección con la solicitud.',
           ],
         },
         {
@@ -39,12 +40,12 @@ export const es: PageText = {
           items: [
             'Tu correo, las fechas de registro y de último acceso, y el identificador de tu cuenta de Google o Apple si usas una. Google también envía tu nombre y tu foto, que la app nunca muestra.',
             'Tu nombre visible, idioma, tema, zona horaria y ajustes de notificaciones.',
-            'El token de notificaciones de tu teléfono, si las permites, y un registro de los recordatorios que te enviamos.',
+            'El token de notificaciones de tu teléfono, si las permites, y la hora de tu último recordatorio.',
             'Las selecciones y los jugadores que sigues.',
             'Tus quinielas, pronósticos y puntos.',
             'Tus preguntas al asistente, sus respuestas y tu conteo diario de preguntas.',
-            'La referencia de tu suscripción en la tienda, el plan y la fecha de vencimiento. Nunca vemos tus datos de pago.',
-            'Qué denuncias enviaste y las que otras personas enviaron sobre tus nombres.',
+            'La referencia de tu suscripción en la tienda y la fecha de vencimiento. Nunca vemos tus datos de pago.',
+            'Qué reportes enviaste y los que otras personas enviaron sobre tus nombres.',
           ],
         },
         {
@@ -58,7 +59,7 @@ export const es: PageText = {
           items: [
             'Google (Firebase) opera el inicio de sesión, la base de datos y nuestros servidores.',
             'Nuestro proveedor de correo recibe tu dirección para entregar los correos de acceso.',
-            'Cuando lo aceptas, nuestro proveedor de modelo de lenguaje recibe tus preguntas, la conversación reciente, tu idioma y zona horaria y, si la respuesta lo necesita, la tabla de tus quinielas y tus pronósticos. Nunca recibe el correo de tu cuenta.',
+            'Cuando lo aceptas, nuestro proveedor de modelo de lenguaje recibe tus preguntas, la conversación reciente, tu idioma y zona horaria y, si preguntas por tus quinielas, sus nombres, miembros y puntos. Nunca recibe el correo de tu cuenta.',
             'Apple y Google entregan las notificaciones y procesan las compras.',
           ],
           paragraphs: ['Todos los datos se cifran en tránsito. Pueden tratarse fuera de tu país.'],
@@ -66,13 +67,13 @@ export const es: PageText = {
         {
           heading: 'Cuánto tiempo los guardamos',
           paragraphs: [
-            'Los datos de la cuenta se conservan hasta que los eliminas. Las solicitudes de acceso y los contadores se borran automáticamente en pocos días. Los registros del servidor, que pueden contener direcciones IP e identificadores de cuenta, se conservan 30 días.',
+            'Los datos de la cuenta se conservan hasta que los eliminas. Las solicitudes de acceso y los contadores se borran automáticamente en pocos días, y los reportes, a los 90 días. Los registros del servidor, que pueden contener direcciones IP e identificadores de cuenta, se conservan 30 días.',
           ],
         },
         {
           heading: 'Tus opciones',
           paragraphs: [
-            'En Ajustes puedes cambiar tu nombre, desactivar las notificaciones y eliminar tu cuenta con todos sus datos. Para obtener una copia de tus datos, o para cualquier otra solicitud o reclamo, escríbenos.',
+            'En Ajustes puedes cambiar tu nombre, desactivar las notificaciones y eliminar tu cuenta con todos sus datos. En Asistente puedes borrar tu chat. Para obtener una copia de tus datos, o para cualquier otra solicitud o reclamo, escríbenos.',
           ],
         },
       ],
@@ -102,7 +103,7 @@ export const es: PageText = {
         {
           heading: 'Juego limpio',
           paragraphs: [
-            'No uses un nombre visible o de quiniela ofensivo, obsceno o engañoso, y no interfieras con el servicio. Puedes denunciar un nombre o una respuesta de la IA en la app. Podemos cambiar nombres o cerrar cuentas que incumplan estas reglas.',
+            'No uses un nombre visible o de quiniela ofensivo, obsceno o engañoso, y no interfieras con el servicio. Puedes reportar un nombre o una respuesta de la IA en la app. Podemos cambiar nombres o cerrar cuentas que incumplan estas reglas.',
           ],
         },
         {
@@ -146,7 +147,7 @@ export const es: PageText = {
             'Tus datos de acceso, perfil, ajustes y token de notificaciones.',
             'Tus favoritos, pronósticos, puntos y participación en quinielas.',
             'Tu historial de chat y tu conteo de preguntas.',
-            'Nuestros registros de tu suscripción y tus recordatorios, y las denuncias hechas por ti o sobre ti.',
+            'Nuestros registros de tu suscripción y tus recordatorios, y los reportes hechos por ti o sobre ti.',
           ],
         },
         {

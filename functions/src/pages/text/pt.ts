@@ -31,6 +31,7 @@ export const pt: PageText = {
             'Para contar suas perguntas diárias ao assistente, guardamos um hash do identificador do aparelho.',
             'Para limitar abusos, contamos algumas solicitações com um hash do seu endereço IP.',
             'Quando você denuncia algo, guardamos o texto denunciado.',
+            'Quando você pede um e-mail de acesso, guardamos o endereço com o pedido.',
           ],
         },
         {
@@ -38,11 +39,11 @@ export const pt: PageText = {
           items: [
             'Seu e-mail, as datas do cadastro e do último acesso e o identificador da sua conta Google ou Apple, se você usar uma. O Google também envia seu nome e sua foto, que o app nunca mostra.',
             'Seu nome de exibição, idioma, tema, fuso horário e preferências de notificação.',
-            'O token de notificações do celular, se você as permitir, e um registro dos lembretes que enviamos.',
+            'O token de notificações do celular, se você as permitir, e o horário do seu último lembrete.',
             'As seleções e os jogadores que você segue.',
             'Seus bolões, palpites e pontos.',
             'Suas perguntas ao assistente, as respostas e a contagem diária de perguntas.',
-            'A referência da sua assinatura na loja, o plano e a data de vencimento. Nunca vemos seus dados de pagamento.',
+            'A referência da sua assinatura na loja e a data de vencimento. Nunca vemos seus dados de pagamento.',
             'Quais denúncias você enviou e as que outras pessoas enviaram sobre seus nomes.',
           ],
         },
@@ -57,7 +58,7 @@ export const pt: PageText = {
           items: [
             'O Google (Firebase) opera o login, o banco de dados e nossos servidores.',
             'Nosso provedor de e-mail recebe seu endereço para entregar os e-mails de acesso.',
-            'Depois que você concorda, nosso provedor de modelo de linguagem recebe suas perguntas, a conversa recente, seu idioma e fuso horário e, quando a resposta precisa, a classificação dos seus bolões e seus palpites. Ele nunca recebe o e-mail da sua conta.',
+            'Depois que você concorda, nosso provedor de modelo de linguagem recebe suas perguntas, a conversa recente, seu idioma e fuso horário e, quando você pergunta sobre seus bolões, os nomes, participantes e pontos deles. Ele nunca recebe o e-mail da sua conta.',
             'A Apple e o Google entregam as notificações e processam as compras.',
           ],
           paragraphs: [
@@ -67,13 +68,13 @@ export const pt: PageText = {
         {
           heading: 'Por quanto tempo guardamos',
           paragraphs: [
-            'Os dados da conta ficam até você excluí-los. Pedidos de acesso e contadores de solicitações são apagados automaticamente em poucos dias. Os registros do servidor, que podem conter endereços IP e identificadores de conta, ficam por 30 dias.',
+            'Os dados da conta ficam até você excluí-los. Pedidos de acesso e contadores são apagados automaticamente em poucos dias, e denúncias, após 90 dias. Os registros do servidor, que podem conter endereços IP e identificadores de conta, ficam por 30 dias.',
           ],
         },
         {
           heading: 'Suas escolhas',
           paragraphs: [
-            'Em Configurações você pode mudar seu nome, desligar as notificações e excluir a conta com todos os dados. Para receber uma cópia dos seus dados, ou para qualquer outro pedido ou reclamação, escreva para nós.',
+            'Em Configurações você pode mudar seu nome, desligar as notificações e excluir a conta com todos os dados. No Assistente você pode apagar a conversa. Para receber uma cópia dos seus dados, ou para qualquer outro pedido ou reclamação, escreva para nós.',
           ],
         },
       ],
