@@ -41,8 +41,7 @@ function PoolDetail({ leaderboard, subscription, isNew }: PoolDetailProps): Reac
   const { pool, liveMatches, confirmedEntries, currentEntries, ownEntry } = leaderboard;
   const poolId = pool.id;
   const entries = view === 'provisional' ? currentEntries : confirmedEntries;
-  // A pool that was created a moment ago has no predictions for the matches in play.
-  const isLive = liveMatches.length > 0 && !isNew;
+  const isLive = liveMatches.length > 0;
   const [leader] = currentEntries;
   const ownConfirmedEntry = confirmedEntries.find(({ userId }) => userId === ownEntry.userId);
 

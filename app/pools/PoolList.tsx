@@ -7,6 +7,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
+import { ErrorState } from '../../components/ErrorState';
 import { IconTile } from '../../components/IconTile';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
@@ -17,6 +18,7 @@ import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectPrivatePoolIds } from '../../store/pools';
 import { usePoolLeaderboard } from './hooks/usePoolLeaderboard';
+import { usePool } from './hooks/usePools';
 import { RankChangeBadge } from './leaderboard/RankChangeBadge';
 
 // A rank costs one read per member, so the pools beyond this count load on request.
@@ -77,21 +79,23 @@ function PoolRow({ poolId }: { poolId: string }): ReactElement | null {
   );
 }
 
-/** The user's private pools, with their live rank in each. */
-export function PoolList(): ReactElement {
+function PoolRows({
+  firstPoolId,
+  poolIds,
+}: {
+  firstPoolId: string;
+  poolIds: string[];
+}): ReactElement {
   const { t } = useTranslation();
-  const poolIds = useAppSelector(selectPrivatePoolIds);
   const [isExpanded, setIsExpanded] = useState(false);
   const visiblePoolIds = isExpanded ? poolIds : poolIds.slice(0, COLLAPSED_POOL_COUNT);
+  const { data: firstPool, errorCode, retry } = usePool(firstPoolId);
 
-  if (poolIds.length === 0) {
+  // Without a connection every row fails alike, so one message replaces them all.
+  if (firstPool === undefined && errorCode === 'NETWORK_UNAVAILABLE') {
     return (
       <Card style={styles.emptyCard}>
-        <EmptyState
-          illustration="trophy"
-          title={t('pools.list.emptyTitle')}
-          message={t('pools.list.emptyMessage')}
-        />
+        <ErrorState errorCode={errorCode} onRetry={retry} />
       </Card>
     );
   }
@@ -108,6 +112,23 @@ export function PoolList(): ReactElement {
         />
       )}
     </ListCard>
+  );
+}
+
+/** The user's private pools, with their live rank in each. */
+export function PoolList(): ReactElement {
+  const { t } = useTranslation();
+  const poolIds = useAppSelector(selectPrivatePoolIds);
+  const [firstPoolId] = poolIds;
+  if (firstPoolId !== undefined) return <PoolRows firstPoolId={firstPoolId} poolIds={poolIds} />;
+  return (
+    <Card style={styles.emptyCard}>
+      <EmptyState
+        illustration="trophy"
+        title={t('pools.list.emptyTitle')}
+        message={t('pools.list.emptyMessage')}
+      />
+    </Card>
   );
 }
 

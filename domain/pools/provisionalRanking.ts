@@ -56,9 +56,8 @@ export function listProvisionalMatches(matches: readonly Match[], now: number): 
 
 /** Whether `match` can still change the totals of the pool that holds `predictions`. */
 export function isMatchUnscored(match: Match, predictions: readonly Prediction[]): boolean {
-  return (
-    isMatchInPlay(match) ||
-    predictions.some(({ matchId, points }) => matchId === match.id && points === null)
+  return predictions.some(
+    ({ matchId, points }) => matchId === match.id && (points === null || isMatchInPlay(match)),
   );
 }
 

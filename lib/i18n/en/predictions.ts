@@ -1,6 +1,6 @@
 export const predictions = {
   title: 'Predict',
-  rules: 'Exact score 3 points, right outcome 1. 90 minutes only.',
+  rules: 'Exact score 3 pts, right outcome 1 pt. 90 minutes only.',
   upcoming: 'Upcoming',
   results: 'Results',
   scope: {

@@ -43,7 +43,7 @@ export const predictions: typeof english = {
   prompt: {
     remaining_one: '{{count}} partido por pronosticar',
     remaining_other: '{{count}} partidos por pronosticar',
-    nextLock: 'Próximo cierre en {{duration}}',
+    nextLock: 'El próximo en {{duration}}',
     complete: 'Estás al día',
     title: 'Tus pronósticos',
     progress: '{{predicted}} de los próximos {{total}} con pronóstico',

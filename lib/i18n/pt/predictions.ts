@@ -42,7 +42,7 @@ export const predictions: typeof english = {
   prompt: {
     remaining_one: '{{count}} jogo sem palpite',
     remaining_other: '{{count}} jogos sem palpite',
-    nextLock: 'O próximo fecha em {{duration}}',
+    nextLock: 'O próximo em {{duration}}',
     complete: 'Palpites em dia',
     title: 'Seus palpites',
     progress: '{{predicted}} dos próximos {{total}} com palpite',

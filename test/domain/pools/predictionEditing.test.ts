@@ -9,13 +9,13 @@ const DRAW = { home: 1, away: 1 };
 
 describe('stepScore', () => {
   it.each([
-    [null, 'home', 1, { home: 1, away: 0 }],
-    [null, 'away', 1, { home: 0, away: 1 }],
-    [null, 'home', -1, { home: 0, away: 0 }],
-    [{ home: 2, away: 1 }, 'away', -1, { home: 2, away: 0 }],
-    [{ home: 0, away: 1 }, 'home', -1, { home: 0, away: 1 }],
-    [{ home: 20, away: 1 }, 'home', 1, { home: 20, away: 1 }],
-  ])('steps %j on the %s side by %d', (score, side, step, expectedScore) => {
+    { score: null, side: 'home', step: 1, expectedScore: { home: 1, away: 0 } },
+    { score: null, side: 'away', step: 1, expectedScore: { home: 0, away: 1 } },
+    { score: null, side: 'home', step: -1, expectedScore: { home: 0, away: 0 } },
+    { score: { home: 2, away: 1 }, side: 'away', step: -1, expectedScore: { home: 2, away: 0 } },
+    { score: { home: 0, away: 1 }, side: 'home', step: -1, expectedScore: { home: 0, away: 1 } },
+    { score: { home: 20, away: 1 }, side: 'home', step: 1, expectedScore: { home: 20, away: 1 } },
+  ])('steps $score on the $side side by $step', ({ score, side, step, expectedScore }) => {
     expect(stepScore(score, side, step)).toEqual(expectedScore);
   });
 });

@@ -147,6 +147,14 @@ describe('listMemberPredictions', () => {
   });
 });
 
+describe('a match in play', () => {
+  it('does not affect a pool that has no prediction for it', () => {
+    const predictions = [buildPrediction(0, 1, { matchId: 'M002' })];
+
+    expect(isMatchUnscored(buildLiveMatch(0, 1), predictions)).toBe(false);
+  });
+});
+
 describe('a finished match', () => {
   const fullTime = KICKOFF + 2 * HOUR_MS;
   const match = buildLiveMatch(0, 1, { status: 'FINISHED', updatedAt: fullTime });
