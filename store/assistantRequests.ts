@@ -16,10 +16,15 @@ import type { AppThunk } from './createStore';
 import { selectUserId } from './session';
 import { selectLanguage } from './settings';
 
-/** Chunks go to `onChunk` and not to the store, which is written to the device on each change. */
+interface AnswerListener {
+  /** Chunks bypass the store, which is written to the device on each change. */
+  onChunk(chunk: string): void;
+  onAnswer(): void;
+}
+
 export function sendQuestion(
   question: Question,
-  onChunk: (chunk: string) => void,
+  { onChunk, onAnswer }: AnswerListener,
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState, { firebase, deviceIdProvider }) => {
     const userId = selectUserId(getState());
@@ -36,7 +41,9 @@ export function sendQuestion(
       };
       const response = await askAssistant(firebase, request, onChunk);
       const hasSignedOut = userId !== null && selectUserId(getState()) !== userId;
-      if (!hasSignedOut) dispatch(receiveAnswer(response));
+      if (hasSignedOut) return;
+      dispatch(receiveAnswer(response));
+      onAnswer();
     } catch (error) {
       dispatch(failQuestion({ questionId: question.id, errorCode: getErrorCode(error) }));
     }

@@ -1,7 +1,7 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 
 import { Banner } from '../../components/Banner';
 import { TabHeader } from '../../components/Header';
@@ -19,6 +19,7 @@ import {
 import { sendQuestion } from '../../store/assistantRequests';
 import { selectIsOnline } from '../../store/device';
 import type { TabScreenProps } from '../navigation/routes';
+import { ClearConversationButton } from './ClearConversationButton';
 import { ConsentSheet } from './ConsentSheet';
 import { Conversation } from './Conversation';
 import { AttachedMatchChip, SuggestionChips } from './PromptChips';
@@ -51,7 +52,12 @@ export function AssistantScreen(screenProps: TabScreenProps<'Assistant'>): React
     if (question.text === draftText.trim()) setDraftText('');
     setStreamedText('');
     detachMatch();
-    void dispatch(sendQuestion(question, (chunk) => setStreamedText((text) => text + chunk)));
+    void dispatch(
+      sendQuestion(question, {
+        onChunk: (chunk) => setStreamedText((text) => text + chunk),
+        onAnswer: () => AccessibilityInfo.announceForAccessibility(t('assistant.answer.ready')),
+      }),
+    );
   }
 
   function submitQuestion({ text, matchId }: Omit<Question, 'id'>): void {
@@ -69,7 +75,15 @@ export function AssistantScreen(screenProps: TabScreenProps<'Assistant'>): React
 
   const header = (
     <>
-      <TabHeader title={t('common.tabs.Assistant')} action={<QuotaBadge />} />
+      <TabHeader
+        title={t('common.tabs.Assistant')}
+        action={
+          <>
+            <QuotaBadge />
+            {hasConversation && <ClearConversationButton />}
+          </>
+        }
+      />
       {!isOnline && <Banner icon="cloud-offline-outline" message={t('assistant.offline')} />}
       {isOnline && history.errorCode !== null && (
         <Banner icon="refresh" message={t('assistant.historyFailed')} onPress={history.retry} />

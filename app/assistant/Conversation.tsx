@@ -1,14 +1,11 @@
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { AbuseReportSheet } from '../../components/AbuseReportSheet';
-import { Chip } from '../../components/Chip';
-import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { CONTENT_STYLE } from '../../components/ScrollContent';
 import { SPACING } from '../../constants/theme';
 import type { ChatMessage } from '../../domain/assistant/chatMessage';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { useAppSelector } from '../../hooks/useStore';
 import {
   selectChatMessages,
   selectIsAnswering,
@@ -16,7 +13,6 @@ import {
   selectRemainingQuestionCount,
   type Question,
 } from '../../store/assistant';
-import { clearConversation } from '../../store/assistantRequests';
 import { AnswerBubble } from './AnswerBubble';
 import { LimitCard } from './LimitCard';
 import { PendingExchange } from './PendingExchange';
@@ -29,14 +25,11 @@ interface ConversationProps {
 
 /** The list is inverted, so its end stays in view while an answer grows or the keyboard opens. */
 export function Conversation({ streamedText, onRetry }: ConversationProps): ReactElement {
-  const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const messages = useAppSelector(selectChatMessages);
   const pendingQuestion = useAppSelector(selectPendingQuestion);
   const isAnswering = useAppSelector(selectIsAnswering);
   const isLimitReached = useAppSelector(selectRemainingQuestionCount) === 0;
   const [reportedMessage, setReportedMessage] = useState<ChatMessage | null>(null);
-  const [isClearSheetOpen, setIsClearSheetOpen] = useState(false);
   const listRef = useRef<FlatList<ChatMessage>>(null);
   const newestFirstMessages = useMemo(() => [...messages].reverse(), [messages]);
 
@@ -70,17 +63,6 @@ export function Conversation({ streamedText, onRetry }: ConversationProps): Reac
             {isLimitReached && !isAnswering && <LimitCard />}
           </View>
         }
-        ListFooterComponent={
-          <View style={styles.clearAction}>
-            <Chip
-              label={t('assistant.clear.action')}
-              icon="trash-outline"
-              color="textMuted"
-              isDisabled={isAnswering}
-              onPress={() => setIsClearSheetOpen(true)}
-            />
-          </View>
-        }
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[CONTENT_STYLE, styles.content]}
@@ -89,15 +71,6 @@ export function Conversation({ streamedText, onRetry }: ConversationProps): Reac
         <AbuseReportSheet
           subject={{ kind: 'AI_ANSWER', targetId: reportedMessage.id, text: reportedMessage.text }}
           onClose={() => setReportedMessage(null)}
-        />
-      )}
-      {isClearSheetOpen && (
-        <ConfirmationSheet
-          title={t('assistant.clear.title')}
-          message={t('assistant.clear.message')}
-          confirmLabel={t('assistant.clear.confirm')}
-          onConfirm={() => dispatch(clearConversation())}
-          onClose={() => setIsClearSheetOpen(false)}
         />
       )}
     </>

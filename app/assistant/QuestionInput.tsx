@@ -48,7 +48,8 @@ export function QuestionInput({ text, onChangeText, onSubmit }: QuestionInputPro
           editable={isOnline}
           maxLength={MAX_QUESTION_LENGTH}
           multiline
-          submitBehavior="submit"
+          submitBehavior="blurAndSubmit"
+          blurOnSubmit
           returnKeyType="send"
           enablesReturnKeyAutomatically
           autoComplete="off"

@@ -9,10 +9,14 @@ import { ListRow } from '../../components/ListRow';
 import { ScrollContent } from '../../components/ScrollContent';
 import type { Accent } from '../../constants/theme';
 import type { PromptKey } from '../../domain/assistant/suggestedPrompts';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectRemainingQuestionCount } from '../../store/assistant';
+import { selectIsOnline } from '../../store/device';
 import { LimitCard } from './LimitCard';
 import type { Suggestion } from './useSuggestions';
+
+const NARROW_SUGGESTION_COUNT = 3;
 
 const PROMPT_TILES: Record<PromptKey, { icon: IconName; accent: Accent }> = {
   liveMatch: { icon: 'radio', accent: 'live' },
@@ -43,6 +47,22 @@ interface WelcomeProps {
 export function Welcome({ suggestions, onSelect }: WelcomeProps): ReactElement {
   const { t } = useTranslation();
   const isLimitReached = useAppSelector(selectRemainingQuestionCount) === 0;
+  const isOnline = useAppSelector(selectIsOnline);
+  const visibleSuggestions = useIsNarrowLayout()
+    ? suggestions.slice(0, NARROW_SUGGESTION_COUNT)
+    : suggestions;
+
+  if (!isOnline) {
+    return (
+      <ScrollContent>
+        <EmptyState
+          illustration="offline"
+          title={t('assistant.welcome.offlineTitle')}
+          message={t('assistant.welcome.offlineMessage')}
+        />
+      </ScrollContent>
+    );
+  }
   return (
     <ScrollContent keyboardDismissMode="on-drag">
       <EmptyState
@@ -53,7 +73,7 @@ export function Welcome({ suggestions, onSelect }: WelcomeProps): ReactElement {
       {isLimitReached && <LimitCard />}
       {suggestions.length > 0 && (
         <ListCard>
-          {suggestions.map((suggestion) => (
+          {visibleSuggestions.map((suggestion) => (
             <ListRow
               key={suggestion.text}
               title={suggestion.text}

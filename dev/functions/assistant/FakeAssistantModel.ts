@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import type { AssistantModel, ModelRequest } from '../../../functions/src/assistant/AssistantModel';
 import type { FactSection } from '../../../functions/src/assistant/facts/factSection';
-import { selectAnswerFacts, truncateSection } from './selectAnswerFacts';
+import { selectAnswerFacts, selectReportFacts } from './selectAnswerFacts';
 
 const WORD_DELAY_MS = 20;
 const MAX_BOLD_VALUE_LENGTH = 16;
@@ -36,8 +36,8 @@ function formatAnswer({ facts, messages, language }: ModelRequest): string {
 }
 
 function formatReport({ facts, language }: ModelRequest): string {
-  const blocks = facts.map(
-    (section) => `## ${section.title}\n${formatFactList(truncateSection(section))}`,
+  const blocks = selectReportFacts(facts).map(
+    (section) => `## ${section.title}\n${formatFactList(section)}`,
   );
   return [...blocks, NOTICES[language]].join('\n\n');
 }

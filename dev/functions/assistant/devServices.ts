@@ -1,12 +1,12 @@
 import type { AssistantServices } from '../../../functions/src/assistant/createAssistantFunctions';
 import { createConfiguredModel } from '../../../functions/src/assistant/model/createConfiguredModel';
-import { parseModelSettings } from '../../../functions/src/assistant/model/modelSettings';
+import { modelSettingsSchema } from '../../../functions/src/assistant/model/modelSettings';
 import { FakeAssistantModel } from './FakeAssistantModel';
 
 const DAILY_QUESTION_BUDGET = 5000;
 
 export function createDevAssistantServices(): AssistantServices {
-  const settings = parseModelSettings(process.env);
+  const settings = modelSettingsSchema.parse(process.env);
   return {
     assistantModel: settings ? createConfiguredModel(() => settings) : new FakeAssistantModel(),
     assistantSecrets: [],

@@ -19,16 +19,18 @@ const findLabelKeys = createKeywordFinder({
   starters: ['lineup, line up, xi, started, captain, escalação, titulares, alineación'],
   substitutions: ['sub, substitution, substituições, entrou, cambio'],
   shootout: ['shootout, shoot out, penalties, pênalti, penales'],
-  referee: ['ref, referee, árbitro, apitou, juiz'],
-  attendance: ['crowd, attendance, público'],
+  referee: ['ref, reffed, referee, árbitro, apitou, juiz'],
+  attendance: ['crowd, attendance, público, gente'],
   scorers: ['scorer, artilheiro, goleador'],
-  club: ['club, clube'],
+  club: ['club, clube, play for, onde joga, dónde juega'],
   birthDate: ['old, age, born, idade, anos, edad'],
   GK: ['keeper, goalkeeper, goleiro, portero, arquero'],
   DF: ['defender, zagueiro, defensas'],
   MF: ['midfielder, meia, mediocampista'],
   FW: ['forward, striker, atacante, delantero'],
 });
+
+const findRequestedKinds = createKeywordFinder({ team: ['form, chegam, llegan'] });
 
 function listRequestedLabels(question: string, language: Language): string[] {
   return [
@@ -46,7 +48,17 @@ function filterSections(sections: FactSection[], labels: string[]): FactSection[
   });
 }
 
-export function truncateSection(section: FactSection, keptLabels: string[] = []): FactSection {
+/** Omits kickoff times, which are in UTC for a report. */
+export function selectReportFacts(sections: FactSection[]): FactSection[] {
+  return sections.map((section) =>
+    truncateSection({
+      ...section,
+      facts: section.facts.filter(({ value }) => !/\d\d:\d\d/.test(value)),
+    }),
+  );
+}
+
+function truncateSection(section: FactSection, keptLabels: string[] = []): FactSection {
   const facts = section.facts.filter(
     ({ label }, index) => index < MAX_FACT_COUNT || keptLabels.includes(label),
   );
@@ -64,9 +76,12 @@ export function selectAnswerFacts(
     sections.findIndex(({ kind }) => kind === 'overview'),
   );
   const requestedSections = filterSections(focusSections, listRequestedLabels(question, language));
-  const candidates = requestedSections.length > 0 ? requestedSections : focusSections;
+  const hasRequestedFact = requestedSections.some(({ kind }) => PROFILE_KINDS.includes(kind));
+  const candidates = hasRequestedFact ? requestedSections : focusSections;
   const teamNames = focusSections.filter(({ kind }) => kind === 'team').map(({ title }) => title);
-  const leadingKind = candidates[0]?.kind;
+  const [requestedKind] = findRequestedKinds(question);
+  const leadingKind = (candidates.find(({ kind }) => kind === requestedKind) ?? candidates[0])
+    ?.kind;
   const isSingleList = leadingKind === 'ranking' || leadingKind === 'pool';
   return candidates
     .filter(({ kind }) => kind === leadingKind)

@@ -1,42 +1,36 @@
 import { defineSecret, defineString } from 'firebase-functions/params';
 import * as z from 'zod';
 
+import { readSettings } from '../shared/readSettings';
 import { registerStartupCheck } from '../shared/startupChecks';
 import type { AssistantServices } from './createAssistantFunctions';
 import { createConfiguredModel } from './model/createConfiguredModel';
-import { parseModelSettings } from './model/modelSettings';
+import { modelSettingsSchema } from './model/modelSettings';
 
-const baseUrl = defineString('ASSISTANT_BASE_URL', { default: '' });
-const modelName = defineString('ASSISTANT_MODEL', { default: '' });
-const toolsEnabled = defineString('ASSISTANT_TOOLS_ENABLED', { default: 'true' });
-const dailyBudget = defineString('ASSISTANT_DAILY_BUDGET', { default: '5000' });
-const apiKey = defineSecret('ASSISTANT_API_KEY');
+const MODEL_PARAMETERS = [
+  defineString('ASSISTANT_BASE_URL', { default: '' }),
+  defineString('ASSISTANT_MODEL', { default: '' }),
+  defineString('ASSISTANT_TOOLS_ENABLED', { default: 'true' }),
+];
+const MODEL_SECRETS = [defineSecret('ASSISTANT_API_KEY')];
+const BUDGET_PARAMETERS = [defineString('ASSISTANT_DAILY_BUDGET', { default: '5000' })];
 
-const dailyBudgetSchema = z
-  .string()
-  .regex(/^\d+$/, 'ASSISTANT_DAILY_BUDGET must be a whole number')
-  .transform(Number);
-
-function getModelVariables(): Record<string, string> {
-  return {
-    ASSISTANT_BASE_URL: baseUrl.value(),
-    ASSISTANT_MODEL: modelName.value(),
-    ASSISTANT_TOOLS_ENABLED: toolsEnabled.value(),
-  };
-}
+const budgetSchema = z.object({
+  ASSISTANT_DAILY_BUDGET: z.string().regex(/^\d+$/).transform(Number),
+});
 
 function getDailyQuestionBudget(): number {
-  return dailyBudgetSchema.parse(dailyBudget.value());
+  return readSettings(BUDGET_PARAMETERS, budgetSchema).ASSISTANT_DAILY_BUDGET;
 }
 
 export function createAssistantServices(): AssistantServices {
-  registerStartupCheck(() => parseModelSettings(getModelVariables()));
+  registerStartupCheck(() => readSettings(MODEL_PARAMETERS, modelSettingsSchema));
   registerStartupCheck(getDailyQuestionBudget);
   return {
     assistantModel: createConfiguredModel(() =>
-      parseModelSettings({ ...getModelVariables(), ASSISTANT_API_KEY: apiKey.value() }),
+      readSettings([...MODEL_PARAMETERS, ...MODEL_SECRETS], modelSettingsSchema),
     ),
-    assistantSecrets: [apiKey],
+    assistantSecrets: MODEL_SECRETS,
     getDailyQuestionBudget,
   };
 }

@@ -1,13 +1,11 @@
 export const assistant = {
-  questionsLeft_zero: 'No questions left today',
-  questionsLeft_one: '{{count}} question left today',
-  questionsLeft_other: '{{count}} questions left today',
-  questionsLeftShort: '{{count}} left today',
   offline: 'Assistant needs a connection',
   historyFailed: 'Your earlier chat didn’t load. Try again',
   welcome: {
     title: 'Ask about the tournament',
     message: 'Results, tactics and chances, answered from the match data.',
+    offlineTitle: 'You’re offline',
+    offlineMessage: 'Reconnect to ask about results, tactics and chances.',
   },
   input: {
     label: 'Your question',
@@ -28,6 +26,7 @@ export const assistant = {
       TOURNAMENT: 'From tournament data',
     },
     noSource: 'AI can make mistakes',
+    ready: 'The answer is ready',
   },
   cards: {
     teamRank: '{{rank}} in Group {{group}}',
@@ -79,4 +78,10 @@ export const assistant = {
     youngestPlayer: 'Who is the youngest player?',
     nextMatches: 'Which matches are next?',
   },
+  questionsLeft_zero: 'No questions left today',
+  questionsLeft_one: '{{count}} question left today',
+  questionsLeft_other: '{{count}} questions left today',
+  questionsLeftShort_zero: '{{count}} left today',
+  questionsLeftShort_one: '{{count}} left today',
+  questionsLeftShort_other: '{{count}} left today',
 };

@@ -1,15 +1,13 @@
 import type { assistant as english } from '../en/assistant';
 
 export const assistant: typeof english = {
-  questionsLeft_zero: 'No te quedan preguntas hoy',
-  questionsLeft_one: 'Te queda {{count}} pregunta hoy',
-  questionsLeft_other: 'Te quedan {{count}} preguntas hoy',
-  questionsLeftShort: '{{count}} para hoy',
   offline: 'El asistente necesita conexión',
   historyFailed: 'Tu conversación anterior no cargó. Reintenta',
   welcome: {
     title: 'Pregunta sobre el torneo',
     message: 'Resultados, táctica y probabilidades, con los datos de los partidos.',
+    offlineTitle: 'Estás sin conexión',
+    offlineMessage: 'Conéctate para preguntar por resultados, táctica y probabilidades.',
   },
   input: {
     label: 'Tu pregunta',
@@ -30,6 +28,7 @@ export const assistant: typeof english = {
       TOURNAMENT: 'Según los datos del torneo',
     },
     noSource: 'La IA puede equivocarse',
+    ready: 'La respuesta está lista',
   },
   cards: {
     teamRank: '{{rank}} del Grupo {{group}}',
@@ -81,4 +80,10 @@ export const assistant: typeof english = {
     youngestPlayer: '¿Quién es el jugador más joven?',
     nextMatches: '¿Cuáles son los próximos partidos?',
   },
+  questionsLeft_zero: 'Sin preguntas por hoy',
+  questionsLeft_one: '{{count}} pregunta más hoy',
+  questionsLeft_other: '{{count}} preguntas más hoy',
+  questionsLeftShort_zero: 'Quedan {{count}}',
+  questionsLeftShort_one: 'Queda {{count}}',
+  questionsLeftShort_other: 'Quedan {{count}}',
 };

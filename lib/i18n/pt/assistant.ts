@@ -1,15 +1,13 @@
 import type { assistant as english } from '../en/assistant';
 
 export const assistant: typeof english = {
-  questionsLeft_zero: 'Nenhuma pergunta restante hoje',
-  questionsLeft_one: '{{count}} pergunta restante hoje',
-  questionsLeft_other: '{{count}} perguntas restantes hoje',
-  questionsLeftShort: '{{count}} para hoje',
   offline: 'O assistente precisa de conexão',
   historyFailed: 'Sua conversa anterior não carregou. Tente de novo',
   welcome: {
     title: 'Pergunte sobre o torneio',
     message: 'Resultados, tática e chances, com base nos dados dos jogos.',
+    offlineTitle: 'Você está sem internet',
+    offlineMessage: 'Conecte-se para perguntar sobre resultados, tática e chances.',
   },
   input: {
     label: 'Sua pergunta',
@@ -30,6 +28,7 @@ export const assistant: typeof english = {
       TOURNAMENT: 'Com base nos dados do torneio',
     },
     noSource: 'A IA pode errar',
+    ready: 'A resposta está pronta',
   },
   cards: {
     teamRank: '{{rank}} no Grupo {{group}}',
@@ -81,4 +80,10 @@ export const assistant: typeof english = {
     youngestPlayer: 'Quem é o jogador mais jovem?',
     nextMatches: 'Quais são os próximos jogos?',
   },
+  questionsLeft_zero: 'Sem perguntas hoje',
+  questionsLeft_one: 'Mais {{count}} pergunta hoje',
+  questionsLeft_other: 'Mais {{count}} perguntas hoje',
+  questionsLeftShort_zero: 'Restam {{count}}',
+  questionsLeftShort_one: 'Resta {{count}}',
+  questionsLeftShort_other: 'Restam {{count}}',
 };

@@ -33,9 +33,8 @@ function createMatchContentCache(): AssistantCache['getMatchContent'] {
 function createTitleProbabilityCache(): AssistantCache['getTitleProbabilities'] {
   let entry: { resultsKey: string; probabilities: Record<string, number> } | undefined;
   return ({ teams, matches }) => {
-    const resultsKey = JSON.stringify(
-      matches.map((match) => [match.status, match.homeGoals, match.awayGoals, match.winnerTeamId]),
-    );
+    // The simulation continues a live match from its minute, so any change to a match counts.
+    const resultsKey = matches.map(({ updatedAt }) => updatedAt).join();
     if (entry?.resultsKey !== resultsKey) {
       entry = { resultsKey, probabilities: simulateTitleProbabilities(teams, matches) };
     }

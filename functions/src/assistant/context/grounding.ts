@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit';
+import { intersectionBy, uniqBy } from 'es-toolkit';
 
 import type { AnswerCard, Grounding } from '../../../../domain/assistant/chatMessage';
 import type { FactSection } from '../facts/factSection';
@@ -11,17 +11,18 @@ function selectSource([firstSection]: readonly FactSection[]): Grounding['source
   return firstSection.kind === 'match' ? 'MATCH' : 'TOURNAMENT';
 }
 
-/** Sections on one subject outrank lists, and a leading match stands for its two teams. */
+/** The cards of the leading kind of section. A list yields only the entries that were asked about. */
 function selectCards(sections: readonly FactSection[]): AnswerCard[] {
-  if (sections[0]?.kind === 'pool') return [];
-  const subjectCards = sections
-    .filter(({ cards }) => cards.length === 1)
-    .flatMap(({ cards }) => cards);
-  const cards = subjectCards.length > 0 ? subjectCards : (sections[0]?.cards ?? []);
-  const isAboutMatch = cards[0]?.type === 'MATCH';
-  return uniqBy(cards, ({ id }) => id)
-    .filter(({ type }) => !isAboutMatch || type !== 'TEAM')
-    .slice(0, MAX_CARD_COUNT);
+  const listCards = (kinds: (FactSection['kind'] | undefined)[]): AnswerCard[] =>
+    sections.filter(({ kind }) => kinds.includes(kind)).flatMap(({ cards }) => cards);
+  const leadingCards = listCards([sections[0]?.kind]);
+  const subjectCards = intersectionBy(
+    leadingCards,
+    listCards(['match', 'team', 'player']),
+    ({ id }) => id,
+  );
+  const cards = subjectCards.length > 0 ? subjectCards : leadingCards;
+  return uniqBy(cards, ({ id }) => id).slice(0, MAX_CARD_COUNT);
 }
 
 /** `sections` are those retrieved for the answer, most relevant first. */

@@ -25,6 +25,10 @@ const DAY_OFFSETS = [
   ['tomorrow', 1],
 ] as const;
 
+function isMatchUndecided(match: Match): boolean {
+  return isMatchUpcoming(match) || isMatchInPlay(match);
+}
+
 function listNamedDays(question: ParsedQuestion, { scope, now }: QuestionData): string[] {
   return DAY_OFFSETS.filter(([topic]) => hasTopic(question, topic)).map(([, dayOffset]) =>
     scope.formatDay(now + dayOffset * DAY_MS),
@@ -55,7 +59,10 @@ export function listForecastSections(question: ParsedQuestion, data: QuestionDat
     namedMatches.length === 1 &&
     namedMatches.every(isMatchUpcoming) &&
     !hasTopic(question, 'schedule', 'firstMatch');
-  if (!hasTopic(question, 'forecast', 'title') && !isPreview) return [];
+  const isReview =
+    namedMatches.length > 0 && namedMatches.every(({ status }) => status === 'FINISHED');
+  if (isReview || !(isPreview || hasTopic(question, 'forecast', 'title'))) return [];
+  if (!matches.some(isMatchUndecided)) return [];
 
   const dayMatches = listNamedDays(question, data).flatMap((day) => listDayMatches(data, day));
   const nextMatches = listSubjectTeamIds(question).flatMap(
@@ -64,7 +71,7 @@ export function listForecastSections(question: ParsedQuestion, data: QuestionDat
   const forecastMatches =
     [namedMatches, nextMatches, dayMatches].find((list) => list.length > 0) ?? [];
   const matchSections = uniq(forecastMatches)
-    .filter((match) => isMatchUpcoming(match) || isMatchInPlay(match))
+    .filter(isMatchUndecided)
     .slice(0, MAX_LISTED_MATCH_COUNT)
     .flatMap((match) => describeForecast(scope, match, { hasSuggestedScore: isPremium }));
   if (matchSections.length > 0 && !hasTopic(question, 'title')) return matchSections;
@@ -77,9 +84,9 @@ export function listRankingSections(
 ): FactSection[] {
   const hasStatistic = question.statistics.length > 0;
   const isSuperlative = hasTopic(question, 'highest', 'lowest');
-  const isRanking = hasSubject(question)
-    ? isSuperlative && hasStatistic
-    : isSuperlative || hasStatistic;
+  const hasOtherFocus =
+    hasSubject(question) || hasTopic(question, 'forecast', 'title', 'pools', 'thirdPlacedTeams');
+  const isRanking = hasOtherFocus ? isSuperlative && hasStatistic : isSuperlative || hasStatistic;
   if (!isRanking) return [];
 
   const order = hasTopic(question, 'lowest') ? 'lowest' : 'highest';

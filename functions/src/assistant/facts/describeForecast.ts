@@ -1,3 +1,4 @@
+import { roundToPercentages } from '../../../../domain/forecast/forecast';
 import { forecastMatch } from '../../../../domain/forecast/forecastMatch';
 import { formatScore, type Match } from '../../../../domain/tournament/match';
 import type { FactScope } from './factScope';
@@ -23,16 +24,11 @@ export function describeForecast(
   const suggestedScore = hasSuggestedScore
     ? `${home} ${formatScore(forecast.suggestedScore)} ${away}`
     : null;
+  const percentages = roundToPercentages(forecast);
   const facts = [
-    {
-      label: getLabel('teamWin', { team: home }),
-      value: formatProbability(scope, forecast.homeWinProbability),
-    },
-    { label: getLabel('draw'), value: formatProbability(scope, forecast.drawProbability) },
-    {
-      label: getLabel('teamWin', { team: away }),
-      value: formatProbability(scope, forecast.awayWinProbability),
-    },
+    { label: getLabel('teamWin', { team: home }), value: `${percentages.home}%` },
+    { label: getLabel('draw'), value: `${percentages.draw}%` },
+    { label: getLabel('teamWin', { team: away }), value: `${percentages.away}%` },
     ...createFacts(getLabel('suggestedScore'), suggestedScore),
   ];
   const title = `${getLabel('forecast')}: ${home} ${getLabel('versus')} ${away}`;

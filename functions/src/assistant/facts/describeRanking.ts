@@ -1,6 +1,7 @@
 import { orderBy } from 'es-toolkit';
 
 import type { AnswerCard } from '../../../../domain/assistant/chatMessage';
+import { groupBy } from '../../../../domain/collections';
 import { teamStatsSchema } from '../../../../domain/tournament/matchDetails';
 import type { FactScope } from './factScope';
 import { createFacts, type Fact, type FactSection } from './factSection';
@@ -41,10 +42,14 @@ function listPlayerCandidates(
     statistic === 'age'
       ? orderBy(players, ['birthDate'], [order === 'highest' ? 'asc' : 'desc'])
       : orderBy(players, ['goals', 'assists', 'minutes'], ['desc', 'desc', 'asc']);
+  const goalsByPlayerId = groupBy(
+    scope.snapshot.matches.flatMap(({ goals }) => goals),
+    ({ playerId }) => playerId,
+  );
   return orderedPlayers.map((player) => ({
-    name: `${player.name} (${scope.getTeamName(player.teamId)})`,
+    name: teamId ? player.name : `${player.name} (${scope.getTeamName(player.teamId)})`,
     card: { type: 'PLAYER', id: player.id },
-    values: computePlayerValues(scope.snapshot, player),
+    values: computePlayerValues(scope.snapshot, player, goalsByPlayerId.get(player.id) ?? []),
   }));
 }
 

@@ -1,5 +1,6 @@
 import { sumBy } from 'es-toolkit';
 
+import type { AnswerCard } from '../../../../domain/assistant/chatMessage';
 import {
   formatScore,
   hasTeam,
@@ -90,17 +91,18 @@ export function describeTeam(scope: FactScope, team: Team): FactSection {
   const { getLabel } = scope;
   const matches = scope.snapshot.matches.filter((match) => hasTeam(match, team.id));
   const liveMatch = matches.find(isMatchInPlay);
+  const nextMatch = matches.find(isMatchUpcoming);
+  const cardMatch = liveMatch ?? nextMatch ?? matches.at(-1);
+  const cards: AnswerCard[] = [{ type: 'TEAM', id: team.id }];
+  if (cardMatch) cards.push({ type: 'MATCH', id: cardMatch.id });
   return {
     kind: 'team',
     title: scope.getTeamName(team.id),
-    cards: [{ type: 'TEAM', id: team.id }],
+    cards,
     facts: [
       ...createFacts(getLabel('status'), formatFinalStatus(scope, team.id)),
       ...createFacts(getLabel('liveMatch'), liveMatch && formatScoreline(scope, liveMatch)),
-      {
-        label: getLabel('nextMatch'),
-        value: formatNextMatch(scope, matches.find(isMatchUpcoming)),
-      },
+      { label: getLabel('nextMatch'), value: formatNextMatch(scope, nextMatch) },
       ...matches.flatMap((match) => createResultFacts(scope, match, team.id)).reverse(),
       ...createGroupFacts(scope, team.id),
       ...listGoalFacts(scope, team.id),

@@ -13,17 +13,15 @@ const HAT_TRICK_GOAL_COUNT = 3;
 /** A statistic that does not apply, or that has no data yet, is absent. */
 export type StatisticValues = Partial<Record<Statistic, number>>;
 
+/** `playerGoals` are the goals that name the player, own goals included. */
 export function computePlayerValues(
   { matches }: TournamentSnapshot,
   player: Player,
+  playerGoals: readonly MatchGoal[],
 ): StatisticValues {
   const { goals, assists, minutes, yellow, red, stats, matchLog } = player;
   const countGoals = (type: MatchGoal['type']): number =>
-    sumBy(
-      matches,
-      (match) =>
-        match.goals.filter((goal) => goal.playerId === player.id && goal.type === type).length,
-    );
+    playerGoals.filter((goal) => goal.type === type).length;
   return {
     goals,
     assists,

@@ -24,17 +24,15 @@ const variablesSchema = z.object({
   ASSISTANT_TOOLS_ENABLED: z.stringbool().default(true),
 });
 
-/** Returns null when ASSISTANT_BASE_URL is unset. There is no default host. */
-export function parseModelSettings(
-  variables: Record<string, string | undefined>,
-): ModelSettings | null {
-  if (!variables.ASSISTANT_BASE_URL) return null;
-  const { data, error } = variablesSchema.safeParse(variables);
-  if (error) throw new Error(`Invalid assistant settings:\n${z.prettifyError(error)}`);
-  return {
-    baseUrl: data.ASSISTANT_BASE_URL,
-    modelName: data.ASSISTANT_MODEL,
-    apiKey: data.ASSISTANT_API_KEY === NO_API_KEY ? undefined : data.ASSISTANT_API_KEY,
-    areToolsEnabled: data.ASSISTANT_TOOLS_ENABLED,
-  };
-}
+const configuredSettingsSchema = variablesSchema.transform((variables): ModelSettings => ({
+  baseUrl: variables.ASSISTANT_BASE_URL,
+  modelName: variables.ASSISTANT_MODEL,
+  apiKey: variables.ASSISTANT_API_KEY === NO_API_KEY ? undefined : variables.ASSISTANT_API_KEY,
+  areToolsEnabled: variables.ASSISTANT_TOOLS_ENABLED,
+}));
+
+/** Parses to null when ASSISTANT_BASE_URL is unset. There is no default host. */
+export const modelSettingsSchema = z.preprocess(
+  (variables: Record<string, unknown>) => (variables.ASSISTANT_BASE_URL ? variables : null),
+  configuredSettingsSchema.nullable(),
+);

@@ -22,11 +22,13 @@ const STANDALONE_TOPICS: Topic[] = [
 
 function inheritSubject(question: ParsedQuestion, previous: ParsedQuestion): ParsedQuestion {
   const refersBack = question.isContinuation || hasTopic(question, 'reference');
-  const { match, teams, players, groups, stages } = previous;
+  const { match, teams, players, groups, stages, goalCounts } = previous;
   if (!hasSubject(question)) {
     const isStandalone =
       hasTopic(question, ...STANDALONE_TOPICS) && !hasTopic(question, 'reference');
-    return isStandalone ? question : { ...question, match, teams, players, groups, stages };
+    return isStandalone
+      ? question
+      : { ...question, match, teams, players, groups, stages, goalCounts };
   }
 
   // "And against Haiti?" and "did he score in the final?" keep the subject and change the match.

@@ -15,6 +15,8 @@ const MAX_PLAYER_COUNT = 4;
 const MAX_STATISTIC_COUNT = 3;
 
 const GROUP_PATTERN = /\b(?:group|grupo) ([a-z])\b/g;
+/** Matches `7 1`, `7x1` and `7 a 1` in normalized text, but not the formation `4 3 3`. */
+const SCORE_PATTERN = /(?<!\d )\b(\d)(?: | ?[ax] ?)(\d)\b(?! \d)/;
 const CONTINUATION_PATTERN = /^(and|what about|how about|e|y) /;
 
 export interface ParsedQuestion extends Entities {
@@ -22,6 +24,8 @@ export interface ParsedQuestion extends Entities {
   match: Match | undefined;
   groups: string[];
   stages: Stage[];
+  /** The two numbers of a score in the question, in either order; otherwise empty. */
+  goalCounts: number[];
   topics: Topic[];
   statistics: Statistic[];
   /** True for a question such as "and France?". */
@@ -51,6 +55,7 @@ export function parseQuestion(
       letter.toUpperCase(),
     ),
     stages: findStages(text),
+    goalCounts: SCORE_PATTERN.exec(normalizedText)?.slice(1).map(Number) ?? [],
     topics: findTopics(text),
     statistics: findStatistics(text).slice(0, MAX_STATISTIC_COUNT),
     isContinuation: CONTINUATION_PATTERN.test(normalizedText),

@@ -25,7 +25,7 @@ export function createPhraseIndex<Value>(
   return index;
 }
 
-/** A final `s` is optional, which covers plurals and possessives. */
+/** A final `s` is dropped when the phrase is unknown with it, for plurals and possessives. */
 function findLongestKey(words: string[], index: PhraseIndex<unknown>): string | undefined {
   for (let wordCount = words.length; wordCount > 0; wordCount -= 1) {
     const phrase = words.slice(0, wordCount).join(' ');

@@ -3,7 +3,7 @@ import { createKeywordFinder } from './phrases';
 
 export const findStatistics = createKeywordFinder<Statistic>({
   goals: [
-    'goal, scorer, goalscorer, scored, golden boot, gol, goles, marcou, anotó',
+    'goal, goals, scorer, goalscorer, scored, golden boot, gol, gols, goles, marcou, anotó',
     'artilheiro, artilharia, chuteira de ouro, goleador, goleadores, bota de oro',
   ],
   assists: ['assist, assisted, assistência, garçom, asistidor, asistidores, asistente'],
@@ -29,7 +29,7 @@ export const findStatistics = createKeywordFinder<Statistic>({
     'defensa, goleado, recibió, goles en contra, goles recibidos',
   ],
   cleanSheets: ['clean sheet, sem sofrer gol, sem tomar gol, valla invicta, portería en cero'],
-  matchGoals: ['highest scoring, goleada, jogo com mais gols, partido con más goles'],
+  matchGoals: ['highest scoring, jogo com mais gols, partido con más goles'],
   goalMargin: ['biggest win, biggest defeat, heaviest, thrashing, goleada, maior vitória'],
   possessionPercent: ['possession, of the ball, posse, posesión'],
   expectedGoals: ['xg, expected goals, gols esperados, goles esperados'],

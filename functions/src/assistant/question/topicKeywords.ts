@@ -8,6 +8,7 @@ const TOPIC_KEYWORDS = {
     'quem ganha, quem vence, quem leva, quem passa, vai ser campeão, sugere, sugestão',
     'pronóstico, predicción, probabilidad, posibilidades, quién gana, quién pasa, ganará',
     'va a ganar, ganamos, será campeón, sugieres, puede ganar, pode ganhar',
+    'who will be, quem vai ser, quem será, quién será, quién va a ser',
   ],
   title: [
     'win it all, win the cup, win the world cup, win the tournament, title, champion, trophy',
@@ -33,6 +34,7 @@ const TOPIC_KEYWORDS = {
   schedule: [
     'when, what time, next, schedule, fixtures, kickoff, kick off, upcoming',
     'quando, horas, horário, próximo, próxima, que dia, cuándo, hora, calendario',
+    'where, stadium, onde, dónde, estádio',
   ],
   matchDetail: [
     'game, match, score, scored, why, happened, lineup, line up, xi, started, formation, tactic',
@@ -40,6 +42,7 @@ const TOPIC_KEYWORDS = {
     'jogo, partida, placar, gol, marcou, por que, escalação, esquema, tática, expulso, analise',
     'partido, marcador, anotó, alineación, formación, táctica, tácticamente, árbitro, analiza',
   ],
+  total: ['how many, in total, average, quantos, quantas, média, cuántos, cuántas, promedio'],
   live: ['live, right now, playing now, ao vivo, agora, rolando, en vivo, ahora, ahorita'],
   today: ['today, tonight, hoje, hj, hoy, esta noche'],
   tomorrow: ['tomorrow, tmrw, amanhã, mañana'],
