@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { ACCENT_FILLS, RADIUS, SIDE_ACCENTS, SPACING } from '../../constants/theme';
-import type { OutcomeProbabilities } from '../../domain/forecast/forecast';
+import { roundToPercentages, type OutcomeProbabilities } from '../../domain/forecast/forecast';
 import type { Match } from '../../domain/tournament/match';
 import { useTeamName } from '../../hooks/useTeamName';
 import { useTheme } from '../../hooks/useTheme';
@@ -22,27 +22,25 @@ export function ForecastBar({ match, probabilities }: ForecastBarProps): ReactEl
   const { colors } = useTheme();
   const homeName = useTeamName(match.homeTeamId);
   const awayName = useTeamName(match.awayTeamId);
-  const homePercent = Math.round(100 * probabilities.homeWinProbability);
-  const awayPercent = Math.round(100 * probabilities.awayWinProbability);
+  const percentages = roundToPercentages(probabilities);
   const outcomes = [
     {
       label: homeName,
-      percent: homePercent,
+      percent: percentages.home,
       align: 'left',
       color: SIDE_ACCENTS.home,
       fill: ACCENT_FILLS[SIDE_ACCENTS.home],
     },
     {
       label: t('common.results.DRAW'),
-      // The draw absorbs the rounding error, so that the percentages sum to 100.
-      percent: 100 - homePercent - awayPercent,
+      percent: percentages.draw,
       align: 'center',
       color: 'textSecondary',
       fill: colors.outline,
     },
     {
       label: awayName,
-      percent: awayPercent,
+      percent: percentages.away,
       align: 'right',
       color: SIDE_ACCENTS.away,
       fill: ACCENT_FILLS[SIDE_ACCENTS.away],

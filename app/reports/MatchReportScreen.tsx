@@ -1,6 +1,8 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { FormCard } from '../../components/FormCard';
 import { Header } from '../../components/Header';
@@ -19,14 +21,39 @@ import { PremiumBadge } from './PremiumBadge';
 import { ReportScoreCard } from './ReportScoreCard';
 import { ReportSection } from './ReportSection';
 
-function PremiumContent({ match, kind }: { match: Match; kind: ReportKind }): ReactElement {
+interface ReportProps {
+  match: Match;
+  kind: ReportKind;
+}
+
+function LockedCard({ match, kind }: ReportProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  // The Premium screen replaces itself with the report after a purchase.
+  function openPremium(): void {
+    navigation.dispatch(StackActions.replace('Premium', { matchId: match.id, kind }));
+  }
+
+  return (
+    <Card>
+      <EmptyState
+        illustration="diamond"
+        title={t(`reports.locked.titles.${kind}`)}
+        message={t(`reports.locked.messages.${kind}`)}
+        action={{ label: t('reports.locked.action'), accent: 'pools', onPress: openPremium }}
+      />
+    </Card>
+  );
+}
+
+function PremiumContent({ match, kind }: ReportProps): ReactElement {
   if (kind === 'PREMATCH') {
     return (
       <>
         <ForecastCard match={match} />
         <ReportSection match={match} kind={kind} />
         <AverageFiguresCard match={match} />
-        <FormCard match={match} />
       </>
     );
   }
@@ -40,10 +67,7 @@ function PremiumContent({ match, kind }: { match: Match; kind: ReportKind }): Re
   );
 }
 
-export function MatchReportScreen({
-  route,
-  navigation,
-}: StackScreenProps<'MatchReport'>): ReactElement {
+export function MatchReportScreen({ route }: StackScreenProps<'MatchReport'>): ReactElement {
   const { t } = useTranslation();
   const isPremium = useIsPremium();
   const match = useAppSelector((state) => selectMatch(state, route.params.matchId));
@@ -58,18 +82,9 @@ export function MatchReportScreen({
         {isPremium ? (
           <PremiumContent match={match} kind={kind} />
         ) : (
-          <EmptyState
-            illustration="diamond"
-            title={t(`reports.locked.titles.${kind}`)}
-            message={t(`reports.locked.messages.${kind}`)}
-            action={{
-              label: t('reports.locked.action'),
-              accent: 'pools',
-              // The Premium screen replaces itself with this one after a purchase.
-              onPress: () => navigation.replace('Premium', { matchId: match.id, kind }),
-            }}
-          />
+          <LockedCard match={match} kind={kind} />
         )}
+        <FormCard match={match} />
       </ScrollContent>
     </Screen>
   );

@@ -5,23 +5,17 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { KickoffDay } from '../../components/KickoffDay';
 import { Scoreboard } from '../../components/Scoreboard';
 import { ACCENT_GRADIENTS } from '../../constants/theme';
 import type { Match } from '../../domain/tournament/match';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
-import { formatLongStatus, formatStageLabel } from '../../lib/i18n/matchLabels';
+import { formatStageLabel } from '../../lib/i18n/matchLabels';
 
 /** The scoreboard on a gradient in the colour of AI content. */
 export function ReportScoreCard({ match }: { match: Match }): ReactElement {
   const { t } = useTranslation();
   const gradientId = useId();
   const { width, height, onLayout } = useMeasuredSize();
-  const caption = (
-    <AppText variant="caption" color="textMuted" align="center">
-      {formatLongStatus(match, t) ?? <KickoffDay kickoffUtc={match.kickoffUtc} />}
-    </AppText>
-  );
 
   return (
     <Card onLayout={onLayout} style={styles.card}>
@@ -37,7 +31,7 @@ export function ReportScoreCard({ match }: { match: Match }): ReactElement {
       <AppText variant="label" color="textSecondary" align="center">
         {formatStageLabel(match, t)} · {match.city}
       </AppText>
-      <Scoreboard match={match} caption={caption} />
+      <Scoreboard match={match} />
     </Card>
   );
 }

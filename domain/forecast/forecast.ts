@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { scoreSchema } from '../tournament/match';
+import { scoreSchema, type Side } from '../tournament/match';
 
 const probabilitySchema = z.number().min(0).max(1);
 
@@ -15,3 +15,12 @@ export const forecastSchema = z.object({
 export type Forecast = z.infer<typeof forecastSchema>;
 
 export type OutcomeProbabilities = Omit<Forecast, 'suggestedScore'>;
+
+/** Whole percentages that sum to 100: the draw absorbs the rounding error. */
+export function roundToPercentages(
+  probabilities: OutcomeProbabilities,
+): Record<Side | 'draw', number> {
+  const home = Math.round(100 * probabilities.homeWinProbability);
+  const away = Math.round(100 * probabilities.awayWinProbability);
+  return { home, draw: 100 - home - away, away };
+}

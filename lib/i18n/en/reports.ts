@@ -15,8 +15,9 @@ export const reports = {
     points_other: 'Earned {{count}} points',
   },
   forecast: {
-    title: 'Chances in 90 minutes',
-    pastTitle: 'Forecast before kickoff',
+    title: 'Forecast',
+    period: '90 minutes',
+    pastTitle: 'Pre-match forecast',
   },
   text: {
     titles: {

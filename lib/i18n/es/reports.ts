@@ -17,8 +17,9 @@ export const reports: typeof english = {
     points_other: 'Sumó {{count}} puntos',
   },
   forecast: {
-    title: 'Probabilidades en 90 minutos',
-    pastTitle: 'Pronóstico antes del partido',
+    title: 'Pronóstico',
+    period: '90 minutos',
+    pastTitle: 'Pronóstico previo',
   },
   text: {
     titles: {

@@ -17,8 +17,9 @@ export const reports: typeof english = {
     points_other: 'Rendeu {{count}} pontos',
   },
   forecast: {
-    title: 'Chances nos 90 minutos',
-    pastTitle: 'Previsão antes do jogo',
+    title: 'Previsão',
+    period: '90 minutos',
+    pastTitle: 'Previsão pré-jogo',
   },
   text: {
     titles: {

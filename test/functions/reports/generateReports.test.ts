@@ -1,4 +1,3 @@
-import { getFirestore } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 
 import { DomainError } from '../../../domain/errors';
@@ -6,6 +5,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../domain/time';
 import { createReportFunctions } from '../../../functions/src/reports/createReportFunctions';
 import { CannedAssistantModel } from '../../support/CannedAssistantModel';
 import { FakeTaskQueue } from '../../support/FakeTaskQueue';
+import { listDocumentIds } from '../../support/poolDocuments';
 import { buildFinishedMatch, seedGroupTeams } from '../../support/reportDocuments';
 import { readFields, seedMatch } from '../../support/seed';
 
@@ -21,11 +21,6 @@ function startInstance() {
 
 function generateReports() {
   return functions.generateReports.run({});
-}
-
-async function listDocumentIds(collectionName) {
-  const { docs } = await getFirestore().collection(collectionName).get();
-  return docs.map(({ id }) => id);
 }
 
 function advanceClock(durationMs) {

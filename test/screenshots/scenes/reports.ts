@@ -1,0 +1,79 @@
+const userId = 'test-premium';
+const ANALYSIS_PATH = 'match/M053/report/PREMATCH';
+const SUMMARY_PATH = 'match/M051/report/SUMMARY';
+// No scene lets the request for this match's summary reach the server, so it stays ungenerated.
+const OLDER_MATCH_PATH = 'match/M027';
+
+async function scrollToKeyFigures({ page, t }) {
+  await page.getByRole('button', { name: t('reports.text.report') }).waitFor();
+  await page
+    .getByRole('heading', { name: t('reports.figures.title') })
+    .evaluate((heading) => heading.scrollIntoView({ block: 'center' }));
+}
+
+async function scrollToForm({ page, t }) {
+  await scrollToKeyFigures({ page, t });
+  await page
+    .getByRole('heading', { name: t('common.form.title') })
+    .evaluate((heading) => heading.scrollIntoView());
+}
+
+function waitForProfile(page) {
+  return page.waitForFunction(`localStorage['noventa.session']?.includes('${userId}')`);
+}
+
+async function openSummary({ page, t }) {
+  await waitForProfile(page);
+  await page.getByRole('button', { name: t('reports.titles.SUMMARY'), exact: true }).click();
+}
+
+export const scenes = [
+  { name: 'report-analysis', path: ANALYSIS_PATH, userId },
+  { name: 'report-analysis-figures', path: ANALYSIS_PATH, userId, prepare: scrollToKeyFigures },
+  { name: 'report-summary', path: SUMMARY_PATH, userId },
+  { name: 'report-summary-form', path: SUMMARY_PATH, userId, prepare: scrollToForm },
+  { name: 'report-too-early', path: 'match/M072/report/PREMATCH', userId },
+  { name: 'report-unfinished', path: 'match/M053/report/SUMMARY', userId },
+  { name: 'report-teams-undecided', path: 'match/M104/report/PREMATCH', userId },
+  { name: 'report-locked', path: ANALYSIS_PATH },
+  { name: 'report-button-locked', path: 'match/M053' },
+  { name: 'report-suggestion-chip', path: 'predict', userId },
+  {
+    name: 'report-loading',
+    path: 'match/M053',
+    userId,
+    async prepare({ page, t }) {
+      await waitForProfile(page);
+      await page.route(/google\.firestore/, () => {});
+      await page.getByRole('button', { name: t('reports.titles.PREMATCH') }).click();
+    },
+  },
+  {
+    name: 'report-generating',
+    path: OLDER_MATCH_PATH,
+    userId,
+    async prepare({ page, t }) {
+      await page.route(/requestMatchSummary/, () => {});
+      await openSummary({ page, t });
+    },
+  },
+  {
+    name: 'report-error',
+    path: OLDER_MATCH_PATH,
+    userId,
+    async prepare({ page, t }) {
+      await page.route(/requestMatchSummary/, (route) => route.abort());
+      await openSummary({ page, t });
+    },
+  },
+  {
+    name: 'report-offline',
+    path: OLDER_MATCH_PATH,
+    userId,
+    async prepare({ page, t }) {
+      await waitForProfile(page);
+      await page.context().setOffline(true);
+      await openSummary({ page, t });
+    },
+  },
+];
