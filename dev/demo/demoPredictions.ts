@@ -9,7 +9,8 @@ import { DEMO_FANS, getDemoPoolIds } from './demoFans';
 /** The fields that a client writes. Scoring adds the rest. */
 export type DemoPrediction = Omit<Prediction, 'points' | 'lockedAt'>;
 
-const RANDOM_SEED = 1;
+/** With this seed the lead of Sunday League changes twice during the `group-stage` preset. */
+const RANDOM_SEED = 51;
 /** Seeding time grows with this count, since each match costs one scoring transaction. */
 const STARTED_MATCH_COUNT = 14;
 const FAVOURITE_GOAL_SAMPLES = [1, 1, 1, 2, 2, 2, 3, 4];

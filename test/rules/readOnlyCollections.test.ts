@@ -18,10 +18,14 @@ const PREMIUM_COLLECTIONS = ['aiReports', 'forecasts'];
 const SERVER_COLLECTIONS = [
   'abuseReports',
   'aiBudget',
+  'forecastState',
   'inviteCodes',
+  'notificationDeliveries',
   'rateLimits',
   'receipts',
+  'refreshState',
   'reminders',
+  'reportLeases',
   'signInTokens',
 ];
 
