@@ -99,6 +99,18 @@ describe('context', () => {
     expect(context).toContain('perdeu por 1–2 para Noruega');
   });
 
+  it('has the leaders of every statistic for a question without a subject', async () => {
+    const { context } = await askQuestion('Who is the provider-in-chief?');
+
+    expect(context).toContain('Assists: Michael Olise (France) 7');
+  });
+
+  it("has a named team's squad without a keyword for it", async () => {
+    const { context } = await askQuestion('Who stands between the sticks for Germany?');
+
+    expect(context).toContain('Goalkeeper: Manuel Neuer');
+  });
+
   it('names no top scorer before the first goal', async () => {
     const { sections } = await askQuestion('Who is top scorer?', { instant: BEFORE_KICKOFF });
 
@@ -111,6 +123,7 @@ describe('cards', () => {
     ['How did Paraguay knock Germany out?', {}, ['M074']],
     ['Who scored in the final?', {}, ['M104']],
     ['Who won the title?', {}, ['M104']],
+    ['Germany’s second game', {}, ['M033']],
     ['Who scored in the 7-1?', {}, ['M010']],
     ['Who had more shots?', { matchId: 'M093' }, ['M093']],
     ['When do Brazil play?', { instant: AFTER_GROUPS }, ['BRA', 'M076']],

@@ -8,6 +8,7 @@ import { parseHistory, resolveFollowUp } from '../question/followUp';
 import { hasSubject, parseQuestion, type ParsedQuestion } from '../question/parseQuestion';
 import { listFocusSections } from './focusSections';
 import type { QuestionData } from './questionData';
+import { listRelatedSections } from './relatedSections';
 
 export type Question = Pick<AskRequest, 'question' | 'matchId' | 'history' | 'language'>;
 
@@ -45,16 +46,16 @@ export async function buildContext(
   const { snapshot } = data.scope;
   const previous = parseHistory(history, snapshot, language);
   const current = parseQuestion({ text: question, matchId }, snapshot, language);
+  const resolved = resolveFollowUp(current, previous);
 
   // A question without a known word may be on another subject, so it inherits no focus or cards.
-  const focusSections = isRecognized(current)
-    ? await listFocusSections(resolveFollowUp(current, previous), data)
-    : [];
+  const focusSections = isRecognized(current) ? await listFocusSections(resolved, data) : [];
   // Forecasts are left out, so that every answer that was given one is flagged by its focus.
   const previousSections = previous ? await listFocusSections(previous, data) : [];
   const sections = [
     ...focusSections,
     ...listBaseSections(data),
+    ...listRelatedSections(resolved, data),
     ...previousSections.filter(({ kind }) => kind !== 'forecast'),
   ];
   return { focusSections, sections: uniqBy(sections, (section) => formatFactSections([section])) };

@@ -6,6 +6,7 @@ import type { Topic } from '../question/topicKeywords';
 
 export const MAX_DETAILED_MATCH_COUNT = 2;
 
+const ORDINAL_TOPICS: Topic[] = ['firstMatch', 'secondMatch', 'thirdMatch'];
 const MULTIPLE_MATCH_TOPICS: Topic[] = ['schedule', 'standings', 'total', 'highest', 'lowest'];
 
 /** The named teams, and the teams of the named players. */
@@ -44,7 +45,9 @@ export function selectNamedMatches(question: ParsedQuestion, matches: readonly M
     meetings.filter(isInNamedStage),
     meetings,
     candidates.filter((match) => hasScore(match, question.goalCounts)),
-    hasTopic(question, 'firstMatch') ? candidates.slice(0, 1) : [],
+    ORDINAL_TOPICS.flatMap((topic, index) =>
+      hasTopic(question, topic) ? (candidates[index] ?? []) : [],
+    ),
     candidates.filter(isInNamedStage),
     hasTopic(question, 'title') ? decidedFinals : [],
   ];

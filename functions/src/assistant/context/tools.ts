@@ -9,7 +9,8 @@ import { describePools } from '../facts/describePools';
 import { describeRanking } from '../facts/describeRanking';
 import { describeSquad, describeTeam } from '../facts/describeTeam';
 import { formatFactSections, type FactSection } from '../facts/factSection';
-import { STATISTIC_LABELS, type Statistic } from '../facts/statisticLabels';
+import { RANKING_SUBJECTS } from '../facts/rankingCandidates';
+import { STATISTICS } from '../facts/statisticLabels';
 import { recognizeEntities, type Entities } from '../question/recognizeEntities';
 import { describeMatches } from './focusSections';
 import type { QuestionData } from './questionData';
@@ -77,8 +78,8 @@ const QUERIES = {
   getRanking: defineQuery(
     'The ten players, teams or matches with the highest or lowest value of a statistic. Teams have goalsFor, and matches have matchGoals and goalMargin.',
     z.object({
-      subject: z.enum(['players', 'teams', 'matches']),
-      statistic: z.enum(Object.keys(STATISTIC_LABELS) as Statistic[]),
+      subject: z.enum(RANKING_SUBJECTS),
+      statistic: z.enum(STATISTICS),
       order: z.enum(['highest', 'lowest']),
       team: nameSchema.nullish(),
     }),

@@ -1,79 +1,43 @@
-import { orderBy } from 'es-toolkit';
-
-import type { AnswerCard } from '../../../../domain/assistant/chatMessage';
-import { groupBy } from '../../../../domain/collections';
 import { teamStatsSchema } from '../../../../domain/tournament/matchDetails';
 import type { FactScope } from './factScope';
 import { createFacts, type Fact, type FactSection } from './factSection';
-import { formatScoreline } from './matchText';
-import type { Statistic } from './statisticLabels';
-import {
-  computeMatchValues,
-  computePlayerValues,
-  computeTeamValues,
-  type StatisticValues,
-} from './statisticValues';
+import { appendNotes } from './matchText';
+import { listCandidates, type Candidate, type RankingSubject } from './rankingCandidates';
+import { STATISTICS, type Statistic } from './statisticLabels';
 
 const MAX_ROW_COUNT = 10;
+const LEADER_COUNT = 3;
+/** The statistics whose lowest value is a record too. */
+const TWO_SIDED_STATISTICS: Statistic[] = ['age', 'goalsFor', 'goalsAgainst', 'possessionPercent'];
 
 export interface RankingQuery {
-  subject: 'players' | 'teams' | 'matches';
+  subject: RankingSubject;
   statistic: Statistic;
   order: 'highest' | 'lowest';
   /** Limits a ranking of players to one team. */
   teamId?: string;
 }
 
-interface Candidate {
-  name: string;
-  card: AnswerCard;
-  values: StatisticValues;
+interface RankingRow {
+  candidate: Candidate;
+  value: number;
 }
 
-type RankingRow = Candidate & { value: number };
-
-/** The order breaks ties: exact age for `age`, and otherwise the top scorer award's criteria. */
-function listPlayerCandidates(
-  scope: FactScope,
-  { statistic, order, teamId }: RankingQuery,
-): Candidate[] {
-  const players = scope.snapshot.players.filter((player) => !teamId || player.teamId === teamId);
-  const orderedPlayers =
-    statistic === 'age'
-      ? orderBy(players, ['birthDate'], [order === 'highest' ? 'asc' : 'desc'])
-      : orderBy(players, ['goals', 'assists', 'minutes'], ['desc', 'desc', 'asc']);
-  const goalsByPlayerId = groupBy(
-    scope.snapshot.matches.flatMap(({ goals }) => goals),
-    ({ playerId }) => playerId,
-  );
-  return orderedPlayers.map((player) => ({
-    name: teamId ? player.name : `${player.name} (${scope.getTeamName(player.teamId)})`,
-    card: { type: 'PLAYER', id: player.id },
-    values: computePlayerValues(scope.snapshot, player, goalsByPlayerId.get(player.id) ?? []),
-  }));
+function rankCandidates(candidates: Candidate[], { statistic, order }: RankingQuery): RankingRow[] {
+  const rows = candidates
+    .map((candidate) => ({ candidate, value: candidate.values[statistic] }))
+    .filter((row): row is RankingRow => row.value !== undefined);
+  if (order === 'lowest') return rows.sort((first, second) => first.value - second.value);
+  return rows.filter(({ value }) => value > 0).sort((first, second) => second.value - first.value);
 }
 
-function listCandidates(scope: FactScope, query: RankingQuery): Candidate[] {
-  if (query.subject === 'players') return listPlayerCandidates(scope, query);
-  if (query.subject === 'teams') {
-    return scope.snapshot.teams.map((team) => ({
-      name: scope.getTeamName(team.id),
-      card: { type: 'TEAM', id: team.id },
-      values: computeTeamValues(scope.snapshot, team),
-    }));
-  }
-  return scope.snapshot.matches.map((match) => ({
-    name: formatScoreline(scope, match),
-    card: { type: 'MATCH', id: match.id },
-    values: computeMatchValues(match),
-  }));
-}
-
-function formatTitle({ getLabel, getTeamName }: FactScope, query: RankingQuery): string {
-  const label = getLabel(query.statistic);
-  const isAverage = query.subject === 'teams' && query.statistic in teamStatsSchema.shape;
-  const subject = query.teamId ? getTeamName(query.teamId) : getLabel(query.subject);
-  return `${isAverage ? getLabel('average', { label }) : label} (${subject}, ${getLabel(query.order)})`;
+function formatStatisticLabel(
+  { getLabel }: FactScope,
+  { subject, statistic }: RankingQuery,
+): string {
+  const label = getLabel(statistic);
+  const isAverage = subject === 'teams' && statistic in teamStatsSchema.shape;
+  return isAverage ? getLabel('average', { label }) : label;
 }
 
 function listRowFacts(scope: FactScope, statistic: Statistic, rows: RankingRow[]): Fact[] {
@@ -83,8 +47,8 @@ function listRowFacts(scope: FactScope, statistic: Statistic, rows: RankingRow[]
     .slice(MAX_ROW_COUNT)
     .filter(({ value }) => value === listedRows.at(-1)?.value);
   return [
-    ...listedRows.map(({ name, value }) => ({
-      label: name,
+    ...listedRows.map(({ candidate, value }) => ({
+      label: candidate.name,
       value: scope.formatStatistic(statistic, value),
     })),
     ...createFacts(scope.getLabel('moreTied'), tiedRows.length > 0 ? `${tiedRows.length}` : null),
@@ -93,21 +57,44 @@ function listRowFacts(scope: FactScope, statistic: Statistic, rows: RankingRow[]
 
 /** Returns no section when no candidate of `query.subject` has the statistic. */
 export function describeRanking(scope: FactScope, query: RankingQuery): FactSection[] {
-  const rows = listCandidates(scope, query).flatMap((candidate) => {
-    const value = candidate.values[query.statistic];
-    return value === undefined ? [] : { ...candidate, value };
-  });
-  if (rows.length === 0) return [];
-  const rankedRows =
-    query.order === 'highest'
-      ? orderBy(rows, ['value'], ['desc']).filter(({ value }) => value > 0)
-      : orderBy(rows, ['value'], ['asc']);
-  return [
-    {
-      kind: 'ranking',
-      title: formatTitle(scope, query),
-      cards: rankedRows.slice(0, MAX_ROW_COUNT).map(({ card }) => card),
-      facts: listRowFacts(scope, query.statistic, rankedRows),
-    },
+  const { subject, statistic, order, teamId } = query;
+  const candidates = listCandidates(scope, subject, teamId);
+  if (candidates.every(({ values }) => values[statistic] === undefined)) return [];
+
+  const rows = rankCandidates(candidates, query);
+  const subjectName = teamId ? scope.getTeamName(teamId) : scope.getLabel(subject);
+  const title = `${formatStatisticLabel(scope, query)} (${subjectName}, ${scope.getLabel(order)})`;
+  const cards = rows.slice(0, MAX_ROW_COUNT).map(({ candidate }) => candidate.card);
+  return [{ kind: 'ranking', title, cards, facts: listRowFacts(scope, statistic, rows) }];
+}
+
+/** The first entries of every ranking, which answer a question whose statistic is not recognized. */
+export function describeLeaders(scope: FactScope, subject: RankingSubject): FactSection {
+  const candidates = listCandidates(scope, subject);
+  const queries = [
+    ...STATISTICS.map((statistic): RankingQuery => ({ subject, statistic, order: 'highest' })),
+    ...TWO_SIDED_STATISTICS.map((statistic): RankingQuery => ({
+      subject,
+      statistic,
+      order: 'lowest',
+    })),
   ];
+  const facts = queries.flatMap((query) => {
+    const leaders = rankCandidates(candidates, query)
+      .slice(0, LEADER_COUNT)
+      .map(
+        ({ candidate, value }) =>
+          `${candidate.name} ${scope.formatStatistic(query.statistic, value)}`,
+      );
+    const orderNotes = query.order === 'lowest' ? [scope.getLabel('lowest')] : [];
+    return createFacts(
+      appendNotes(formatStatisticLabel(scope, query), orderNotes),
+      leaders.join('; '),
+    );
+  });
+  const title = scope.getLabel('leaders', {
+    count: LEADER_COUNT,
+    subject: scope.getLabel(subject),
+  });
+  return { kind: 'ranking', title, cards: [], facts };
 }

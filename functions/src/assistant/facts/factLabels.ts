@@ -104,6 +104,11 @@ export const FACT_LABELS = {
   players: { en: 'players', pt: 'jogadores', es: 'jugadores' },
   teams: { en: 'teams', pt: 'seleções', es: 'selecciones' },
   matches: { en: 'matches', pt: 'jogos', es: 'partidos' },
+  leaders: {
+    en: 'First {count} {subject} by statistic',
+    pt: 'Top {count} {subject} por estatística',
+    es: 'Top {count} de {subject} por estadística',
+  },
   highest: { en: 'highest first', pt: 'do maior ao menor', es: 'de mayor a menor' },
   lowest: { en: 'lowest first', pt: 'do menor ao maior', es: 'de menor a mayor' },
   moreTied: {

@@ -67,6 +67,7 @@ export function createFactScope(
     formatNumber,
     formatStatistic(statistic, value) {
       if (statistic.endsWith('Percent')) return `${Math.round(value)}%`;
+      if (statistic === 'age') return formatNumber(Math.floor(value));
       if (statistic === 'distanceMeters') return `${formatNumber(value / 1000)} km`;
       if (statistic === 'topSpeedKmh') return `${formatNumber(value)} km/h`;
       return formatNumber(value);

@@ -1,14 +1,17 @@
+import type { Match, MatchGoal } from '../../../../domain/tournament/match';
 import {
   formatMatchMinute,
   isGoalEvent,
   type MatchEvent,
 } from '../../../../domain/tournament/matchEvent';
 import type { FactScope } from './factScope';
-import { createFacts, type Fact } from './factSection';
-import { appendNotes } from './matchText';
+import { createFacts, type Fact, type FactSection } from './factSection';
+import { appendNotes, formatScoreline } from './matchText';
+
+type EventFields = MatchGoal & Partial<MatchEvent>;
 
 /** `Julio Enciso 42' (Paraguay, assist Matías Galarza)` */
-function formatEvent(scope: FactScope, event: MatchEvent): string {
+function formatEvent(scope: FactScope, event: EventFields): string {
   const { getLabel, getPlayerName } = scope;
   const { type, detail, assistPlayerId, replacedPlayerId } = event;
   const notes = [scope.getTeamName(event.teamId)];
@@ -21,8 +24,16 @@ function formatEvent(scope: FactScope, event: MatchEvent): string {
   return appendNotes(`${name} ${formatMatchMinute(event.minute, event.addedMinute)}`, notes);
 }
 
-function formatEvents(scope: FactScope, events: readonly MatchEvent[]): string {
+function formatEvents(scope: FactScope, events: readonly EventFields[]): string {
   return events.map((event) => formatEvent(scope, event)).join('; ');
+}
+
+/** The goals of `matches`, from the match documents alone, which have no assists. */
+export function describeGoals(scope: FactScope, matches: readonly Match[]): FactSection {
+  const facts = matches.flatMap((match) =>
+    createFacts(formatScoreline(scope, match), formatEvents(scope, match.goals)),
+  );
+  return { kind: 'fixtures', title: scope.getLabel('goals'), cards: [], facts };
 }
 
 /** Goals and red cards. */

@@ -39,3 +39,4 @@ export const STATISTIC_LABELS = {
 };
 
 export type Statistic = keyof typeof STATISTIC_LABELS;
+export const STATISTICS = Object.keys(STATISTIC_LABELS) as Statistic[];

@@ -1,6 +1,6 @@
-import { differenceInYears } from 'date-fns/differenceInYears';
 import { sumBy } from 'es-toolkit';
 
+import { DAY_MS } from '../../../../domain/time';
 import { getRunningScore, type Match, type MatchGoal } from '../../../../domain/tournament/match';
 import type { Player } from '../../../../domain/tournament/player';
 import type { TournamentSnapshot } from '../../../../domain/tournament/snapshot';
@@ -9,6 +9,7 @@ import { listTeamResults } from '../../../../domain/tournament/teamResults';
 import type { Statistic } from './statisticLabels';
 
 const HAT_TRICK_GOAL_COUNT = 3;
+const YEAR_MS = 365.25 * DAY_MS;
 
 /** A statistic that does not apply, or that has no data yet, is absent. */
 export type StatisticValues = Partial<Record<Statistic, number>>;
@@ -32,7 +33,7 @@ export function computePlayerValues(
     hatTricks: matchLog.filter((entry) => entry.goals >= HAT_TRICK_GOAL_COUNT).length,
     penaltyGoals: countGoals('PENALTY_GOAL'),
     ownGoals: countGoals('OWN_GOAL'),
-    age: matches[0] && differenceInYears(matches[0].kickoffUtc, player.birthDate),
+    age: matches[0] && (matches[0].kickoffUtc - Date.parse(player.birthDate)) / YEAR_MS,
   };
 }
 

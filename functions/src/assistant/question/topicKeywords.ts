@@ -12,7 +12,8 @@ const TOPIC_KEYWORDS = {
   ],
   title: [
     'win it all, win the cup, win the world cup, win the tournament, title, champion, trophy',
-    'won the cup, won the world cup, won the tournament, coming home',
+    'won the cup, won the world cup, won the tournament, coming home, all the way, lift',
+    'tetra, penta, bicampeão, bicampeã, bicampeón, levantar la copa, levar a copa',
     'título, campeão, campeã, hexa, taça, ganhar a copa, ganha a copa, ganhou a copa',
     'campeón, campeona, gana el mundial, ganar el mundial, ganará el mundial, ganó el mundial',
   ],
@@ -50,6 +51,15 @@ const TOPIC_KEYWORDS = {
   firstMatch: [
     'opening, opener, first game, first match, debut, abertura, estreia, estreou, primeiro jogo',
     'inaugural, inauguración, debuta, debutó, primer partido',
+    'first group, matchday 1, primeira rodada, primeira partida, primera fecha, fecha 1, jornada 1',
+  ],
+  secondMatch: [
+    'second game, second match, second group, 2nd game, matchday 2, segundo jogo, segunda rodada',
+    'segunda partida, segundo partido, segunda fecha, segunda jornada, fecha 2, jornada 2',
+  ],
+  thirdMatch: [
+    'third game, third match, third group, last group, matchday 3, terceiro jogo, terceira rodada',
+    'última rodada, tercer partido, tercera fecha, última fecha, última jornada, fecha 3, jornada 3',
   ],
   highest: [
     'most, top, best, leading, leader, highest, biggest, fastest, quickest, oldest, golden boot',

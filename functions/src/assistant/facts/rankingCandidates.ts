@@ -1,0 +1,55 @@
+import { orderBy } from 'es-toolkit';
+
+import type { AnswerCard } from '../../../../domain/assistant/chatMessage';
+import { groupBy } from '../../../../domain/collections';
+import type { FactScope } from './factScope';
+import { formatScoreline } from './matchText';
+import {
+  computeMatchValues,
+  computePlayerValues,
+  computeTeamValues,
+  type StatisticValues,
+} from './statisticValues';
+
+export const RANKING_SUBJECTS = ['players', 'teams', 'matches'] as const;
+export type RankingSubject = (typeof RANKING_SUBJECTS)[number];
+
+export interface Candidate {
+  name: string;
+  card: AnswerCard;
+  values: StatisticValues;
+}
+
+/** The order, which breaks ties in a ranking, is that of the top scorer award. */
+function listPlayerCandidates({ snapshot, getTeamName }: FactScope, teamId?: string): Candidate[] {
+  const players = snapshot.players.filter((player) => !teamId || player.teamId === teamId);
+  const goals = snapshot.matches.flatMap((match) => match.goals);
+  const goalsByPlayerId = groupBy(goals, ({ playerId }) => playerId);
+  return orderBy(players, ['goals', 'assists', 'minutes'], ['desc', 'desc', 'asc']).map(
+    (player) => ({
+      name: teamId ? player.name : `${player.name} (${getTeamName(player.teamId)})`,
+      card: { type: 'PLAYER', id: player.id },
+      values: computePlayerValues(snapshot, player, goalsByPlayerId.get(player.id) ?? []),
+    }),
+  );
+}
+
+export function listCandidates(
+  scope: FactScope,
+  subject: RankingSubject,
+  teamId?: string,
+): Candidate[] {
+  if (subject === 'players') return listPlayerCandidates(scope, teamId);
+  if (subject === 'teams') {
+    return scope.snapshot.teams.map((team) => ({
+      name: scope.getTeamName(team.id),
+      card: { type: 'TEAM', id: team.id },
+      values: computeTeamValues(scope.snapshot, team),
+    }));
+  }
+  return scope.snapshot.matches.map((match) => ({
+    name: formatScoreline(scope, match),
+    card: { type: 'MATCH', id: match.id },
+    values: computeMatchValues(match),
+  }));
+}
