@@ -1,16 +1,16 @@
 import { readFileSync } from 'node:fs';
 
-async function sendEmulatorRequest(url, request) {
+async function sendEmulatorRequest(url: string, request: RequestInit): Promise<void> {
   const response = await fetch(url, request);
   if (!response.ok) throw new Error(`${request.method} ${url} returned status ${response.status}`);
 }
 
-function getFirestoreProjectUrl(projectId) {
+function getFirestoreProjectUrl(projectId: string): string {
   return `http://${process.env.FIRESTORE_EMULATOR_HOST}/emulator/v1/projects/${projectId}`;
 }
 
 /** A running emulator reloads an edited rules file for its own project only. */
-export function loadFirestoreRules(projectId) {
+export function loadFirestoreRules(projectId: string): Promise<void> {
   const rules = { files: [{ content: readFileSync('firestore.rules', 'utf8') }] };
   return sendEmulatorRequest(`${getFirestoreProjectUrl(projectId)}:securityRules`, {
     method: 'PUT',
@@ -18,12 +18,12 @@ export function loadFirestoreRules(projectId) {
   });
 }
 
-export function clearFirestore(projectId) {
+export function clearFirestore(projectId: string): Promise<void> {
   const url = `${getFirestoreProjectUrl(projectId)}/databases/(default)/documents`;
   return sendEmulatorRequest(url, { method: 'DELETE' });
 }
 
-export function clearAuthAccounts(projectId) {
+export function clearAuthAccounts(projectId: string): Promise<void> {
   const host = process.env.FIREBASE_AUTH_EMULATOR_HOST;
   const url = `http://${host}/emulator/v1/projects/${projectId}/accounts`;
   return sendEmulatorRequest(url, { method: 'DELETE' });
