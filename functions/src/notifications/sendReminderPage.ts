@@ -18,7 +18,7 @@ import { deliverOnce } from './deliveryRecords';
 import { queryUpcomingMatches } from './enqueueDueReminders';
 import type { ReminderPage } from './notificationTasks';
 import type { PushGateway } from './PushGateway';
-import { isInPrivatePool, readFixture, readPredictions, readUsers } from './recipientData';
+import { listPrivatePoolIds, readFixture, readPredictions, readUsers } from './recipientData';
 import { sendPushes, type Push } from './sendPushes';
 
 const reminderSchema = z.object({
@@ -45,7 +45,7 @@ async function readDueUsers(userIds: string[], now: number): Promise<DueUser[]> 
 }
 
 async function isPoolParticipant(user: User): Promise<boolean> {
-  if (isInPrivatePool(user)) return true;
+  if (listPrivatePoolIds(user).length > 0) return true;
   const predictions = getFirestore().collection('predictions').where('userId', '==', user.id);
   return !(await predictions.select().limit(1).get()).empty;
 }
