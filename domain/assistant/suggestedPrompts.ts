@@ -36,8 +36,9 @@ interface PromptContext {
 
 function listMatchPromptKeys(match: Match): PromptKey[] {
   if (isMatchInPlay(match)) return ['liveMatch', 'matchFormations', 'matchShots'];
-  if (match.status === 'FINISHED')
+  if (match.status === 'FINISHED') {
     return ['matchReview', 'matchFormations', 'matchPressing', 'matchShots'];
+  }
   const hasTeams = match.homeTeamId !== null && match.awayTeamId !== null;
   return isMatchUpcoming(match) && hasTeams ? ['matchForecast', 'matchForm'] : [];
 }
@@ -49,8 +50,9 @@ export function listMatchPrompts(match: Match): SuggestedPrompt[] {
 
 function listTeamPrompts(matches: readonly Match[], teamId: string): SuggestedPrompt[] {
   const keys: PromptKey[] = findNextMatch(matches, teamId) ? ['teamNextMatch', 'teamTitle'] : [];
-  if (listTeamResults(matches, teamId).some(({ goalsFor }) => goalsFor > 0))
+  if (listTeamResults(matches, teamId).some(({ goalsFor }) => goalsFor > 0)) {
     keys.push('teamScorer');
+  }
   return keys.map((key) => ({ key, teamId }));
 }
 

@@ -40,8 +40,9 @@ export async function askAssistant(
     }
     // `data` never settles after a cut stream or a gateway's error page.
     const response = await Promise.race([data, null]);
-    if (!response)
+    if (!response) {
       throw new DomainError('NETWORK_UNAVAILABLE', 'The stream ended without a result');
+    }
     return response;
   } catch (error) {
     if (!controller.signal.aborted) throw error;

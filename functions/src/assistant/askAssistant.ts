@@ -3,6 +3,7 @@ import * as logger from 'firebase-functions/logger';
 
 import { hasActivePremium, type User } from '../../../domain/accounts/user';
 import type { AskRequest, AskResponse } from '../../../domain/assistant/requests';
+import type { TournamentSnapshot } from '../../../domain/tournament/snapshot';
 import type { CallContext } from '../shared/callable';
 import type { AssistantModel } from './AssistantModel';
 import { createChatMessages, saveChatMessages } from './chatHistory';
@@ -19,12 +20,16 @@ interface AskDependencies {
   dailyBudget: number;
 }
 
-async function loadQuestionData(
+interface QuestionSources {
+  profile: User | null;
+  snapshot: TournamentSnapshot;
+  cache: AssistantCache;
+}
+
+function createQuestionData(
   { language, timeZone }: AskRequest,
-  profile: User | null,
-  cache: AssistantCache,
-): Promise<QuestionData> {
-  const snapshot = await cache.getSnapshot();
+  { profile, snapshot, cache }: QuestionSources,
+): QuestionData {
   const now = Date.now();
   return {
     scope: createFactScope(snapshot, language, timeZone),
@@ -42,10 +47,12 @@ export async function askAssistant(
   { userId, clientAddress, response }: CallContext,
   { model, cache, dailyBudget }: AskDependencies,
 ): Promise<AskResponse> {
-  const reservation = await reserveQuestion(
-    { userId, clientAddress, deviceId: request.deviceId },
-    dailyBudget,
-  );
+  // The snapshot loads during the reservation. Its failure is raised below, where it is refunded.
+  const pendingSnapshot = cache.getSnapshot();
+  const [reservation] = await Promise.all([
+    reserveQuestion({ userId, clientAddress, deviceId: request.deviceId }, dailyBudget),
+    Promise.allSettled([pendingSnapshot]),
+  ]);
   let hasModelOutput = false;
 
   function sendChunk(chunk: string): void {
@@ -54,7 +61,8 @@ export async function askAssistant(
   }
 
   try {
-    const data = await loadQuestionData(request, reservation.profile, cache);
+    const snapshot = await pendingSnapshot;
+    const data = createQuestionData(request, { profile: reservation.profile, snapshot, cache });
     const answer = await generateAnswer(request, data, { model, onChunk: sendChunk });
     const messages = createChatMessages(userId, request, answer);
     if (userId !== null) await saveChatMessages(userId, messages);

@@ -22,7 +22,7 @@ const DAILY_MODEL_CALLS_PER_ADDRESS = 50;
 /** A refused question is refunded but still costs tokens, so each account has a cap too. */
 const DAILY_MODEL_CALLS_PER_USER = 150;
 
-export interface Caller {
+interface Caller {
   /** Null for a guest. */
   userId: string | null;
   deviceId: string;
@@ -36,7 +36,7 @@ interface Counters {
   budget: DocumentReference;
 }
 
-export interface Reservation extends AssistantQuota {
+interface Reservation extends AssistantQuota {
   profile: User | null;
   counters: Counters;
 }

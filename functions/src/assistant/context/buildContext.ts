@@ -15,7 +15,7 @@ export type Question = Pick<AskRequest, 'question' | 'matchId' | 'history' | 'la
 interface Context {
   /** The sections retrieved for this question. */
   focusSections: FactSection[];
-  /** Those, followed by the sections of the previous question and of every context. */
+  /** Those, followed by the base, related and previous question's sections. */
   sections: FactSection[];
 }
 

@@ -43,8 +43,9 @@ export function listFixtureSections(question: ParsedQuestion, data: QuestionData
   const { scope } = data;
   if (hasSubject(question)) return [];
   const days = listNamedDays(question, data);
-  if (days.length > 0)
+  if (days.length > 0) {
     return days.map((day) => describeFixtures(scope, day, listDayMatches(data, day)));
+  }
   if (!hasTopic(question, 'schedule')) return [];
   const matches = scope.snapshot.matches.filter(isMatchUpcoming).slice(0, MAX_LISTED_MATCH_COUNT);
   return [describeFixtures(scope, scope.getLabel('upcomingMatches'), matches)];

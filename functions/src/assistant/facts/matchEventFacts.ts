@@ -18,8 +18,9 @@ function formatEvent(scope: FactScope, event: EventFields): string {
   if (type === 'OWN_GOAL' || type === 'PENALTY_GOAL') notes.push(getLabel(type));
   if (detail) notes.push(getLabel(detail));
   if (assistPlayerId) notes.push(getLabel('assist', { name: getPlayerName(assistPlayerId) }));
-  if (replacedPlayerId)
+  if (replacedPlayerId) {
     notes.push(getLabel('replacing', { name: getPlayerName(replacedPlayerId) }));
+  }
   const name = event.playerName || getLabel('staff');
   return appendNotes(`${name} ${formatMatchMinute(event.minute, event.addedMinute)}`, notes);
 }
