@@ -1,9 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../constants/theme';
 import {
   rankPlayers,
   type LeaderStatistic,
@@ -15,26 +13,11 @@ import { describePlayerTotals } from '../lib/i18n/playerTotals';
 import { selectPlayers } from '../store/tournament';
 import { AppText } from './AppText';
 import { EmptyState } from './EmptyState';
-import { EventIcon } from './EventIcon';
+import { EventCount } from './EventCount';
 import { Flag } from './Flag';
 import { ListCard } from './ListCard';
 import { ListRow } from './ListRow';
 import { RankBadge } from './RankBadge';
-
-interface BookingCountProps {
-  type: 'YELLOW' | 'RED';
-  count: number;
-}
-
-function BookingCount({ type, count }: BookingCountProps): ReactElement | null {
-  if (count === 0) return null;
-  return (
-    <View style={styles.bookingCount}>
-      <EventIcon type={type} />
-      <AppText variant="rowValue">{count}</AppText>
-    </View>
-  );
-}
 
 interface LeaderRowProps extends PlayerLeader {
   statistic: LeaderStatistic;
@@ -64,8 +47,8 @@ function LeaderRow({ player, rank, statistic }: LeaderRowProps): ReactElement {
       trailing={
         statistic === 'cards' ? (
           <>
-            <BookingCount type="RED" count={red} />
-            <BookingCount type="YELLOW" count={yellow} />
+            {red > 0 && <EventCount type="RED" count={red} />}
+            {yellow > 0 && <EventCount type="YELLOW" count={yellow} />}
           </>
         ) : (
           <AppText variant="rowValue">{player[statistic]}</AppText>
@@ -108,7 +91,3 @@ export function PlayerLeaders({ statistic, rowCount }: PlayerLeadersProps): Reac
     </ListCard>
   );
 }
-
-const styles = StyleSheet.create({
-  bookingCount: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-});

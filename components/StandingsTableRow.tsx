@@ -31,14 +31,14 @@ export const ZONE_COLORS: Record<QualificationZone, string> = {
 };
 
 const COLUMNS = [
-  { name: 'played', width: 19 },
+  { name: 'played', width: 18 },
   { name: 'won', width: 18 },
   { name: 'drawn', width: 18 },
   { name: 'lost', width: 18 },
-  { name: 'gf', width: 23 },
-  { name: 'ga', width: 23 },
-  { name: 'goalDifference', width: 27 },
-  { name: 'points', width: 26 },
+  { name: 'gf', width: 22 },
+  { name: 'ga', width: 22 },
+  { name: 'goalDifference', width: 26 },
+  { name: 'points', width: 25 },
 ] as const;
 type ColumnName = (typeof COLUMNS)[number]['name'];
 

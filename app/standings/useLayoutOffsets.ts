@@ -11,9 +11,9 @@ export function useLayoutOffsets(axis: 'x' | 'y'): LayoutOffsets {
   const [offsetsByKey, setOffsetsByKey] = useState({});
   return {
     offsetsByKey,
-    recordOffset(key, event) {
-      const offset = event.nativeEvent.layout[axis];
-      setOffsetsByKey((previous) => ({ ...previous, [key]: offset }));
+    recordOffset(key, { nativeEvent: { layout } }) {
+      // A hidden screen reports an empty layout, which would reset the scroll position.
+      if (layout.width > 0) setOffsetsByKey((previous) => ({ ...previous, [key]: layout[axis] }));
     },
   };
 }

@@ -1,13 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConnectionBanner } from '../../components/ConnectionBanner';
 import { EmptyState } from '../../components/EmptyState';
-import { Header } from '../../components/Header';
 import { ListCard } from '../../components/ListCard';
 import { NotFoundScreen } from '../../components/NotFoundScreen';
-import { Screen } from '../../components/Screen';
-import { ScrollContent } from '../../components/ScrollContent';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectPlayer } from '../../store/tournament';
@@ -15,6 +11,7 @@ import type { StackScreenProps } from '../navigation/routes';
 import { MatchLogRow } from './MatchLogRow';
 import { PlayerStatsCard } from './PlayerStatsCard';
 import { PlayerSummaryCard } from './PlayerSummaryCard';
+import { ProfileLayout } from './ProfileLayout';
 
 export function PlayerScreen({ route }: StackScreenProps<'Player'>): ReactElement {
   const { t } = useTranslation();
@@ -22,39 +19,30 @@ export function PlayerScreen({ route }: StackScreenProps<'Player'>): ReactElemen
   if (!player) return <NotFoundScreen />;
 
   return (
-    <Screen
-      header={
+    <ProfileLayout name={player.name}>
+      <PlayerSummaryCard player={player} />
+      {player.matchLog.length === 0 ? (
+        <EmptyState
+          illustration="shirt"
+          title={t('teams.player.emptyTitle')}
+          message={t('teams.player.emptyMessage', { name: player.name })}
+        />
+      ) : (
         <>
-          <Header />
-          <ConnectionBanner />
+          <SectionHeader title={t('teams.player.matchLog')} />
+          <ListCard>
+            {[...player.matchLog].reverse().map((entry) => (
+              <MatchLogRow key={entry.matchId} entry={entry} teamId={player.teamId} />
+            ))}
+          </ListCard>
         </>
-      }
-    >
-      <ScrollContent>
-        <PlayerSummaryCard player={player} />
-        {player.matchLog.length === 0 ? (
-          <EmptyState
-            illustration="shirt"
-            title={t('teams.player.emptyTitle')}
-            message={t('teams.player.emptyMessage', { name: player.name })}
-          />
-        ) : (
-          <>
-            <SectionHeader title={t('teams.player.matchLog')} />
-            <ListCard>
-              {[...player.matchLog].reverse().map((entry) => (
-                <MatchLogRow key={entry.matchId} entry={entry} teamId={player.teamId} />
-              ))}
-            </ListCard>
-          </>
-        )}
-        {player.stats && (
-          <>
-            <SectionHeader title={t('teams.player.totals')} />
-            <PlayerStatsCard stats={player.stats} />
-          </>
-        )}
-      </ScrollContent>
-    </Screen>
+      )}
+      {player.stats && (
+        <>
+          <SectionHeader title={t('teams.player.totals')} />
+          <PlayerStatsCard stats={player.stats} />
+        </>
+      )}
+    </ProfileLayout>
   );
 }

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { EventCount } from '../../components/EventCount';
 import { Flag } from '../../components/Flag';
 import { Icon } from '../../components/Icon';
 import { SpringPressable } from '../../components/SpringPressable';
@@ -14,6 +15,7 @@ import { SPACING } from '../../constants/theme';
 import type { Player } from '../../domain/tournament/player';
 import { useClockValue } from '../../hooks/useClock';
 import { useTeamName } from '../../hooks/useTeamName';
+import { describePlayerTotals } from '../../lib/i18n/playerTotals';
 import { FollowButton } from '../favourites/FollowButton';
 import { ShirtTile } from './ShirtTile';
 import { StatisticTiles } from './StatisticTiles';
@@ -21,9 +23,16 @@ import { StatisticTiles } from './StatisticTiles';
 export function PlayerSummaryCard({ player }: { player: Player }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { teamId } = player;
+  const { teamId, yellow, red } = player;
   const teamName = useTeamName(teamId);
   const age = useClockValue((now) => differenceInYears(now, parseISO(player.birthDate)));
+  const position = t(`common.positions.${player.position}`);
+  const cardCounts = (
+    <View style={styles.cardCounts}>
+      <EventCount type="YELLOW" count={yellow} />
+      <EventCount type="RED" count={red} />
+    </View>
+  );
 
   return (
     <Card>
@@ -47,7 +56,7 @@ export function PlayerSummaryCard({ player }: { player: Player }): ReactElement 
             <Icon name="chevron-forward" size={14} color="textMuted" />
           </SpringPressable>
           <AppText variant="footnote" color="textSecondary" style={styles.details}>
-            {`${t(`common.positions.${player.position}`)} · ${t('teams.player.age', { age })} · ${player.club}`}
+            {`${position} · ${t('teams.player.age', { age })}\n${player.club}`}
           </AppText>
         </View>
       </View>
@@ -56,7 +65,11 @@ export function PlayerSummaryCard({ player }: { player: Player }): ReactElement 
           { label: t('standings.statistics.goals'), value: player.goals, color: 'standings' },
           { label: t('standings.statistics.assists'), value: player.assists },
           { label: t('standings.statistics.minutes'), value: player.minutes },
-          { label: t('teams.player.cards'), value: `${player.yellow} / ${player.red}` },
+          {
+            label: t('standings.statistics.cards'),
+            value: describePlayerTotals({ yellow, red }, t).join(', ') || 0,
+            graphic: cardCounts,
+          },
         ]}
       />
       <FollowButton target={{ targetType: 'PLAYER', targetId: player.id, teamId }} />
@@ -68,6 +81,7 @@ const styles = StyleSheet.create({
   identity: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   text: { flex: 1, alignItems: 'flex-start', gap: SPACING.xxs },
   teamLink: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  cardCounts: { flexGrow: 1, flexDirection: 'row', gap: SPACING.sm },
   teamName: { flexShrink: 1 },
   // The team link's hit slop extends under this text.
   details: { pointerEvents: 'none' },

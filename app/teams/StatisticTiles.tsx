@@ -10,6 +10,8 @@ interface Statistic {
   label: string;
   value: string | number;
   color?: ColorName;
+  /** Drawn instead of `value`, which screen readers still read. */
+  graphic?: ReactElement;
 }
 
 /** Headline figures in one row, or two per row in a narrow layout. */
@@ -18,16 +20,18 @@ export function StatisticTiles({ statistics }: { statistics: Statistic[] }): Rea
   const flexBasis = useIsNarrowLayout() ? '40%' : 0;
   return (
     <View style={styles.tiles}>
-      {statistics.map(({ label, value, color }) => (
+      {statistics.map(({ label, value, color, graphic }) => (
         <View
           key={label}
           accessible
           aria-label={`${label}: ${value}`}
           style={[styles.tile, { flexBasis, backgroundColor: colors.surfaceVariant }]}
         >
-          <AppText variant="cardTitle" color={color}>
-            {value}
-          </AppText>
+          {graphic ?? (
+            <AppText variant="cardTitle" color={color}>
+              {value}
+            </AppText>
+          )}
           <AppText variant="caption" color="textMuted" numberOfLines={1} adjustsFontSizeToFit>
             {label}
           </AppText>

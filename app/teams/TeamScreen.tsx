@@ -2,17 +2,15 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { ConnectionBanner } from '../../components/ConnectionBanner';
-import { Header } from '../../components/Header';
 import { NotFoundScreen } from '../../components/NotFoundScreen';
-import { Screen } from '../../components/Screen';
-import { ScrollContent } from '../../components/ScrollContent';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { MIN_TOUCH_SIZE } from '../../constants/theme';
 import { useAppSelector } from '../../hooks/useStore';
+import { useTeamName } from '../../hooks/useTeamName';
 import { selectTeam } from '../../store/tournament';
 import { FollowButton } from '../favourites/FollowButton';
 import type { StackScreenProps } from '../navigation/routes';
+import { ProfileLayout } from './ProfileLayout';
 import { TeamMatchesTab } from './TeamMatchesTab';
 import { TeamSquadTab } from './TeamSquadTab';
 import { TeamStatsTab } from './TeamStatsTab';
@@ -24,6 +22,7 @@ type TeamTab = (typeof TABS)[number];
 export function TeamScreen({ route }: StackScreenProps<'Team'>): ReactElement {
   const { t } = useTranslation();
   const team = useAppSelector((state) => selectTeam(state, route.params.teamId));
+  const teamName = useTeamName(route.params.teamId);
   const [tab, setTab] = useState<TeamTab>('matches');
   if (!team) return <NotFoundScreen />;
 
@@ -35,26 +34,17 @@ export function TeamScreen({ route }: StackScreenProps<'Team'>): ReactElement {
   );
 
   return (
-    <Screen
-      header={
-        <>
-          <Header action={followButton} />
-          <ConnectionBanner />
-        </>
-      }
-    >
-      <ScrollContent>
-        <TeamSummaryCard team={team} />
-        <SegmentedControl<TeamTab>
-          options={TABS.map((value) => ({ value, label: t(`teams.tabs.${value}`) }))}
-          selectedValue={tab}
-          onSelect={setTab}
-        />
-        {tab === 'matches' && <TeamMatchesTab team={team} />}
-        {tab === 'squad' && <TeamSquadTab teamId={team.id} />}
-        {tab === 'stats' && <TeamStatsTab averageStats={team.averageStats} />}
-      </ScrollContent>
-    </Screen>
+    <ProfileLayout name={teamName} headerAction={followButton}>
+      <TeamSummaryCard team={team} />
+      <SegmentedControl<TeamTab>
+        options={TABS.map((value) => ({ value, label: t(`teams.tabs.${value}`) }))}
+        selectedValue={tab}
+        onSelect={setTab}
+      />
+      {tab === 'matches' && <TeamMatchesTab team={team} />}
+      {tab === 'squad' && <TeamSquadTab teamId={team.id} />}
+      {tab === 'stats' && <TeamStatsTab averageStats={team.averageStats} />}
+    </ProfileLayout>
   );
 }
 

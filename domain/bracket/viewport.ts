@@ -29,6 +29,7 @@ interface Zoom {
 }
 
 const MAX_SCALE = 2;
+const MIN_LEGIBLE_SCALE = 0.8;
 
 function clampValue(value: number, [min, max]: [number, number]): number {
   'worklet';
@@ -76,11 +77,17 @@ export function zoomTransform(
   return clampTransform({ x, y, scale }, bounds);
 }
 
-/** Enlarges and centres `area` where it fits, and otherwise shows its top left at scale 1. */
+/** Enlarges an area that fits, and shrinks one only to fit its width at a legible scale. */
+function computeFocusScale(area: Size, viewport: Size): number {
+  const widthScale = viewport.width / area.width;
+  if (widthScale < 1) return widthScale >= MIN_LEGIBLE_SCALE ? widthScale : 1;
+  return clampValue(Math.min(widthScale, viewport.height / area.height), [1, MAX_SCALE]);
+}
+
+/** Centres `area` along each axis on which it fits, and otherwise shows its start. */
 export function computeFocusTransform(area: Rectangle, bounds: ViewportBounds): ViewportTransform {
   const { viewport } = bounds;
-  const fitScale = Math.min(viewport.width / area.width, viewport.height / area.height);
-  const scale = clampValue(fitScale, [1, MAX_SCALE]);
+  const scale = computeFocusScale(area, viewport);
   const [, left] = getOffsetRange(area.width * scale, viewport.width);
   const [, top] = getOffsetRange(area.height * scale, viewport.height);
   return clampTransform({ x: left - area.x * scale, y: top - area.y * scale, scale }, bounds);

@@ -12,12 +12,12 @@ interface SearchEntry<Item> {
   fullText: string;
 }
 
-export interface SearchIndex {
+interface SearchIndex {
   teams: SearchEntry<Team>[];
   players: SearchEntry<Player>[];
 }
 
-export interface SearchResults {
+interface SearchResults {
   teams: Team[];
   players: Player[];
 }

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -37,6 +36,7 @@ function listUndecidedSlots({ homeTeamId, homeSlot, awayTeamId, awaySlot }: Matc
 
 interface BracketMatchNodeProps extends BracketNode {
   hasFollowedTeam: boolean;
+  onPress(matchId: string): void;
 }
 
 export const BracketMatchNode = memo(function BracketMatchNode({
@@ -47,11 +47,11 @@ export const BracketMatchNode = memo(function BracketMatchNode({
   isCompact,
   hasHeading,
   hasFollowedTeam,
+  onPress,
 }: BracketMatchNodeProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const formatters = useFormatters();
-  const navigation = useNavigation();
   const description = useMatchDescription(match);
   const matchNumber = getMatchNumber(match.id);
   const isFinal = match.stage === 'FINAL';
@@ -72,7 +72,7 @@ export const BracketMatchNode = memo(function BracketMatchNode({
       )}
       <SpringPressable
         aria-label={labelParts.join(', ')}
-        onPress={() => navigation.navigate('MatchDetail', { matchId: match.id })}
+        onPress={() => onPress(match.id)}
         style={[styles.card, { backgroundColor: colors.surface, borderColor }]}
       >
         <View style={styles.captionRow}>
@@ -97,5 +97,5 @@ const styles = StyleSheet.create({
   node: { position: 'absolute', height: NODE_HEIGHT },
   heading: { position: 'absolute', top: -HEADING_HEIGHT, left: SPACING.xxs, right: -SPACING.lg },
   card: { flex: 1, padding: 6, borderWidth: 2, borderRadius: RADIUS.row },
-  captionRow: { flexDirection: 'row', justifyContent: 'space-between' },
+  captionRow: { flexDirection: 'row', justifyContent: 'space-between', marginBottom: SPACING.xxs },
 });

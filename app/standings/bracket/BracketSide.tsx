@@ -59,6 +59,7 @@ export function BracketSide({ match, side, isCompact }: BracketSideProps): React
   const score = getRunningScore(match);
   const hasLost = match.winnerTeamId !== null && match.winnerTeamId !== teamId;
   const color = hasLost ? 'textMuted' : 'textPrimary';
+  const resultStyle = hasLost && styles.loser;
   return (
     <View style={styles.side}>
       <Flag teamId={teamId} width={FLAG_WIDTH} />
@@ -66,17 +67,21 @@ export function BracketSide({ match, side, isCompact }: BracketSideProps): React
         variant="label"
         color={color}
         numberOfLines={isCompact ? 1 : 2}
-        style={[styles.tightLine, styles.teamName]}
+        style={[styles.tightLine, styles.teamName, resultStyle]}
       >
         {isCompact ? teamCode : teamName}
       </BracketText>
       {score && (
-        <BracketText variant="rowTitle" color={isMatchInPlay(match) ? 'live' : color}>
+        <BracketText
+          variant="rowTitle"
+          color={isMatchInPlay(match) ? 'live' : color}
+          style={resultStyle}
+        >
           {score[side]}
         </BracketText>
       )}
       {match.shootoutScore && (
-        <BracketText variant="caption" color={color}>
+        <BracketText variant="caption" color={color} style={resultStyle}>
           {`(${match.shootoutScore[side]})`}
         </BracketText>
       )}
@@ -88,6 +93,7 @@ const styles = StyleSheet.create({
   side: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 1 },
   tightLine: { lineHeight: 15 },
   origin: { lineHeight: 14, fontWeight: '400' },
+  loser: { fontWeight: '400' },
   teamName: { flex: 1, marginLeft: 5 },
   // The longest origins need the card's padding too.
   undecidedTeam: { marginRight: -6 },

@@ -1,6 +1,6 @@
 import { Fragment, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { EmptyState } from '../../../components/EmptyState';
 import { MatchListCard } from '../../../components/MatchListCard';
@@ -12,8 +12,8 @@ import {
   isRoundComplete,
   type BracketRound,
 } from '../../../domain/bracket/bracketRounds';
+import type { Size } from '../../../domain/bracket/viewport';
 import type { Match, Stage } from '../../../domain/tournament/match';
-import { useMeasuredSize } from '../../../hooks/useMeasuredSize';
 import { useAppSelector } from '../../../hooks/useStore';
 import { selectMatches } from '../../../store/tournament';
 import { OptionChips } from '../OptionChips';
@@ -51,7 +51,7 @@ export function BracketView({ isList }: BracketViewProps): ReactElement {
   const { t } = useTranslation();
   const matches = useAppSelector(selectMatches);
   const rounds = buildBracketRounds(matches);
-  const { onLayout, ...viewportSize } = useMeasuredSize();
+  const [viewportSize, setViewportSize] = useState<Size>();
   const [selectedStage, setSelectedStage] = useState<Stage>();
   const [focusRequestCount, setFocusRequestCount] = useState(0);
   const stage = selectedStage ?? findInitialStage(rounds);
@@ -64,6 +64,11 @@ export function BracketView({ isList }: BracketViewProps): ReactElement {
         message={t('standings.bracket.emptyMessage')}
       />
     );
+  }
+
+  function measureViewport({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // A hidden screen reports an empty layout, which would reset the zoom and the position.
+    if (layout.width > 0) setViewportSize({ width: layout.width, height: layout.height });
   }
 
   function selectStage(newStage: Stage): void {
@@ -81,9 +86,9 @@ export function BracketView({ isList }: BracketViewProps): ReactElement {
         selectedValue={stage}
         onSelect={selectStage}
       />
-      <View testID="bracketViewport" onLayout={onLayout} style={styles.viewport}>
+      <View testID="bracketViewport" onLayout={measureViewport} style={styles.viewport}>
         {isList && <RoundList key={stage} matches={matches} stage={stage} />}
-        {!isList && viewportSize.width > 0 && (
+        {!isList && viewportSize && (
           <BracketTree
             layout={computeBracketLayout(matches, stage)}
             viewportSize={viewportSize}

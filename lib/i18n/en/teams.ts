@@ -43,7 +43,7 @@ export const teams = {
       DEPENDS: 'Depends',
       IMPOSSIBLE: '3rd or 4th',
     },
-    dependsNote: '“Depends” means that other results or goal margins decide.',
+    dependsNote: '“Depends” means that other results or tie-breaks decide.',
     thirdPlaceNote: 'The best {{qualifierCount}} third-placed teams also go through.',
   },
   positions: {
@@ -63,7 +63,6 @@ export const teams = {
   player: {
     age: 'Age {{age}}',
     shirtNumber: 'Number {{number}}',
-    cards: 'Yellow / red',
     matchLog: 'Match by match',
     totals: 'In this tournament',
     passAccuracy: 'Pass accuracy',

@@ -61,8 +61,8 @@ export const standings: typeof english = {
   counts: {
     goals_one: '{{count}} gol',
     goals_other: '{{count}} goles',
-    assists_one: '{{count}} asistencia',
-    assists_other: '{{count}} asistencias',
+    assists_one: '{{count}} asistencia',
+    assists_other: '{{count}} asistencias',
     minutes_one: '{{count}} minuto',
     minutes_other: '{{count}} minutos',
     yellow_one: '{{count}} tarjeta amarilla',

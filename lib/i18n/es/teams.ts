@@ -47,7 +47,7 @@ export const teams: typeof english = {
       DEPENDS: 'Depende',
       IMPOSSIBLE: '3.º o 4.º',
     },
-    dependsNote: '“Depende” significa que deciden otros resultados o la diferencia de goles.',
+    dependsNote: '“Depende” significa que deciden otros resultados o los criterios de desempate.',
     thirdPlaceNote: 'Los {{qualifierCount}} mejores terceros también avanzan.',
   },
   positions: {
@@ -67,7 +67,6 @@ export const teams: typeof english = {
   player: {
     age: '{{age}} años',
     shirtNumber: 'Número {{number}}',
-    cards: 'Amar. / rojas',
     matchLog: 'Partido a partido',
     totals: 'En este torneo',
     passAccuracy: 'Precisión de pase',

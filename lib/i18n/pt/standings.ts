@@ -61,8 +61,8 @@ export const standings: typeof english = {
   counts: {
     goals_one: '{{count}} gol',
     goals_other: '{{count}} gols',
-    assists_one: '{{count}} assistência',
-    assists_other: '{{count}} assistências',
+    assists_one: '{{count}} assistência',
+    assists_other: '{{count}} assistências',
     minutes_one: '{{count}} minuto',
     minutes_other: '{{count}} minutos',
     yellow_one: '{{count}} cartão amarelo',

@@ -48,7 +48,7 @@ export const teams: typeof english = {
       DEPENDS: 'Depende',
       IMPOSSIBLE: '3º ou 4º',
     },
-    dependsNote: '“Depende” quer dizer que outros resultados ou o saldo de gols decidem.',
+    dependsNote: '“Depende” quer dizer que outros resultados ou os critérios de desempate decidem.',
     thirdPlaceNote: 'Os {{qualifierCount}} melhores terceiros também avançam.',
   },
   positions: {
@@ -68,7 +68,6 @@ export const teams: typeof english = {
   player: {
     age: '{{age}} anos',
     shirtNumber: 'Camisa {{number}}',
-    cards: 'Amar. / verm.',
     matchLog: 'Jogo a jogo',
     totals: 'Neste torneio',
     passAccuracy: 'Precisão de passe',

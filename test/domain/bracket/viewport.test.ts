@@ -44,6 +44,12 @@ describe('computeFocusTransform', () => {
     expect(computeFocusTransform(area, BOUNDS)).toEqual({ x: -200, y: -300, scale: 1 });
   });
 
+  it('shrinks a slightly wider area to the width of the viewport', () => {
+    const area = { x: 300, y: 500, width: 500, height: 1000 };
+
+    expect(computeFocusTransform(area, BOUNDS)).toEqual({ x: -240, y: -400, scale: 0.8 });
+  });
+
   it('enlarges a small area to the width of the viewport', () => {
     const area = { x: 480, y: 800, width: 320, height: 200 };
 

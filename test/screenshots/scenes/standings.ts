@@ -2,8 +2,12 @@ const BRACKET_PATH = 'standings?view=bracket';
 const PLAYERS_PATH = 'standings?view=players';
 const FOLLOWER_ID = 'test-premium';
 
-function goOffline({ page }) {
-  return page.context().setOffline(true);
+async function goOffline({ page }) {
+  // The browser preview downloads the flags that a phone has in its bundle.
+  await page.waitForFunction(
+    '[...document.images].every((image) => !image.offsetParent || image.complete)',
+  );
+  await page.context().setOffline(true);
 }
 
 function pressControl(role, translationKey) {
@@ -12,13 +16,6 @@ function pressControl(role, translationKey) {
 
 function typeQuery(query) {
   return ({ page }) => page.getByRole('searchbox').fill(query);
-}
-
-function scrollToHeading(translationKey) {
-  return ({ page, t }) =>
-    page
-      .getByRole('heading', { name: t(translationKey), exact: true })
-      .evaluate((heading) => heading.scrollIntoView());
 }
 
 /** Restarts the signed-in app without stored follows while Firestore does not answer. */
@@ -96,7 +93,6 @@ export const scenes = [
 
   { name: 'player', path: 'player/FRA-10', startTime: 'after-final' },
   { name: 'player-offline', path: 'player/ARG-10', prepare: goOffline },
-  { name: 'player-totals', path: 'player/FRA-10', prepare: scrollToHeading('teams.player.totals') },
   { name: 'player-empty', path: 'player/IRN-26', startTime: 'before-kickoff' },
 
   { name: 'favourites', path: 'favourites', userId: FOLLOWER_ID },
