@@ -40,13 +40,13 @@ service cloud.firestore {
     }
 
     // Accepts the output of createNameSchema in domain/text.ts: trimmed, and without control,
-    // zero-width or bidirectional characters.
+    // zero-width or bidirectional characters. The quantifier counts code points, as zod does;
+    // size() would count an emoji twice.
     function isValidName(name, minLength, maxLength) {
+      let character = '[^\\p{Cc}\\x{200B}\\x{200E}\\x{200F}\\x{2028}-\\x{202E}\\x{2060}-\\x{2069}]';
       return name is string
-        && name.size() >= minLength
-        && name.size() <= maxLength
         && name == name.trim()
-        && name.matches('[^\\p{Cc}\\x{200B}\\x{200E}\\x{200F}\\x{2028}-\\x{202E}\\x{2060}-\\x{2069}]*');
+        && name.matches(character + '{' + string(minLength) + ',' + string(maxLength) + '}');
     }
 
     match /{collectionId}/{documentId} {

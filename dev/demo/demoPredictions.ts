@@ -7,7 +7,7 @@ import { compareByKickoff, type Match, type Score } from '../../domain/tournamen
 import { DEMO_FANS, getDemoPoolIds } from './demoFans';
 
 /** The fields that a client writes. Scoring adds the rest. */
-export type DemoPrediction = Omit<Prediction, 'points' | 'lockedAt'>;
+type DemoPrediction = Omit<Prediction, 'points' | 'lockedAt'>;
 
 /** With this seed the lead of Sunday League changes twice during the `group-stage` preset. */
 const RANDOM_SEED = 51;

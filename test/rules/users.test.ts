@@ -49,7 +49,7 @@ describe('update', () => {
     await assertSucceeds(getProfileReference('user-1').update(fields));
   });
 
-  it.each(['Al', 'x'.repeat(24), 'é'.repeat(24), '李明', 'Ana 👩‍👧', ' João\u200b  Félix '])(
+  it.each(['Al', 'x'.repeat(24), '🏆'.repeat(24), '李明', 'Ana 👩‍👧', ' João\u200b  Félix '])(
     'allows the output of displayNameSchema for %j',
     async (input) => {
       const displayName = displayNameSchema.parse(input);
@@ -74,6 +74,7 @@ describe('update', () => {
   it.each([
     ['a 1-character displayName', { displayName: 'A' }],
     ['a 25-character displayName', { displayName: 'x'.repeat(25) }],
+    ['a displayName of one emoji', { displayName: '🏆' }],
     ['a blank displayName', { displayName: '   ' }],
     ['a line break in displayName', { displayName: 'Al\nex' }],
     ['a bidirectional override in displayName', { displayName: 'Al\u202eex' }],

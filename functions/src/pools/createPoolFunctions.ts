@@ -33,7 +33,7 @@ export interface PoolServices {
 }
 
 /** Bounds the write rate of a large scoring job, at up to 500 writes per page. */
-export const MAX_CONCURRENT_PAGE_COUNT = 20;
+const MAX_CONCURRENT_PAGE_COUNT = 20;
 
 export function createPoolFunctions({ taskQueue }: PoolServices): FunctionGroup {
   return {
