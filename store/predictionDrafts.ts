@@ -10,7 +10,7 @@ const draftSchema = z.object({
   status: z.enum(['PENDING', 'SAVING', 'FAILED']),
 });
 /** The edits of one match that the server has not acknowledged. */
-export type PredictionDraft = z.infer<typeof draftSchema>;
+type PredictionDraft = z.infer<typeof draftSchema>;
 type DraftsByMatch = Record<string, PredictionDraft>;
 
 interface PredictionEdit {

@@ -15,6 +15,7 @@ import {
 } from '../support/poolScreens';
 import { buildResult } from '../support/poolTriggers';
 import { readFields, seedMatch, seedUser } from '../support/seed';
+import { stubCallables } from '../support/stubCallables';
 
 jest.mock('expo-clipboard', () => ({
   getStringAsync: jest.fn(),
@@ -29,14 +30,20 @@ jest.mock('react-native-view-shot', () => ({ captureRef: async () => '/cache/lea
 
 let owner;
 let member;
+let getGlobalRank;
+let fetchSpy;
 
 beforeEach(async () => {
+  getGlobalRank = jest.fn(() => ({ rank: 212, memberCount: 1284 }));
+  fetchSpy = stubCallables({ getGlobalRank });
   ({ owner, member } = await seedSundayLeague());
   await seedPredictions([
     { userId: 'user-1', home: 2, away: 1 },
     { userId: 'user-2', home: 1, away: 1 },
   ]);
 });
+
+afterEach(() => fetchSpy.mockRestore());
 
 function buildLiveScore(homeGoals, awayGoals) {
   const startedAt = Date.now() - 30 * MINUTE_MS;
@@ -246,6 +253,21 @@ describe('Pool Settings', () => {
 });
 
 describe('Global leaderboard', () => {
+  it('has the user’s rank on its card on Pools', async () => {
+    await openAsMember('pools');
+
+    await expectButton('Global leaderboard, You are 212th of 1,284');
+  });
+
+  it('reuses the rank that Pools requested', async () => {
+    await openAsMember('pools');
+
+    await pressButton(/You are 212th/);
+
+    await screen.findByText(/^The top 100 fans/);
+    expect(getGlobalRank).toHaveBeenCalledTimes(1);
+  });
+
   it('shows another fan’s points without their prediction', async () => {
     await seedMembers('global', ['user-2']);
     await setMembershipPoints('global_user-2', { M001: 3 });

@@ -16,7 +16,8 @@ import { useAppSelector } from '../../../hooks/useStore';
 import { selectUserId } from '../../../store/session';
 import { selectMatches } from '../../../store/tournament';
 import { ExactHitConfetti } from './ExactHitConfetti';
-import { MatchPointsRow, PredictionResultRow } from './MatchResultRow';
+import { MatchPointsRow } from './MatchPointsRow';
+import { PredictionResultRow } from './PredictionResultRow';
 
 function TotalsCard({ totals }: { totals: MembershipTotals }): ReactElement {
   const { t } = useTranslation();

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,16 +7,10 @@ import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { SpringPressable } from '../../../components/SpringPressable';
 import { SPACING, type ColorName } from '../../../constants/theme';
-import { computeCurrentPoints } from '../../../domain/pools/provisionalRanking';
-import { isPredictionCounted } from '../../../domain/pools/scoring';
-import { formatScore, isMatchInPlay, type Match } from '../../../domain/tournament/match';
+import { isMatchInPlay, type Match } from '../../../domain/tournament/match';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useMatchDescription } from '../../../hooks/useMatchDescription';
-import { useAppSelector } from '../../../hooks/useStore';
 import { formatStageLabel } from '../../../lib/i18n/matchLabels';
-import { selectUserId } from '../../../store/session';
-import { usePredictions } from '../hooks/usePredictions';
-import { formatPredictionResult } from './formatPredictionResult';
 import { MatchScoreline } from './MatchScoreline';
 import { PointsBadge } from './PointsBadge';
 
@@ -71,43 +65,6 @@ export function MatchPointsRow({
     </SpringPressable>
   );
 }
-
-interface PredictionResultRowProps {
-  match: Match;
-  poolId: string;
-  userId: string;
-  /** Shown until the prediction has loaded. */
-  storedPoints: number | null;
-}
-
-/** A `MatchPointsRow` that loads the member's prediction, so only rendered rows cost a read. */
-export const PredictionResultRow = memo(function PredictionResultRow({
-  match,
-  poolId,
-  userId,
-  storedPoints,
-}: PredictionResultRowProps): ReactElement {
-  const { t } = useTranslation();
-  const isOwn = useAppSelector(selectUserId) === userId;
-  const { data: predictions } = usePredictions([match], { poolId, userId });
-  if (!predictions) return <MatchPointsRow match={match} points={storedPoints} />;
-
-  const [prediction] = predictions;
-  if (!prediction) {
-    return <MatchPointsRow match={match} points={null} label={t('predictions.noPrediction')} />;
-  }
-  const score = formatScore(prediction);
-  const isCounted = isPredictionCounted(prediction, match);
-  return (
-    <MatchPointsRow
-      match={match}
-      points={computeCurrentPoints(prediction, match)}
-      label={t(isOwn ? 'predictions.ownScore' : 'predictions.memberScore', { score })}
-      labelColor="predictions"
-      note={isCounted ? undefined : formatPredictionResult(prediction, match, t)}
-    />
-  );
-});
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', paddingVertical: SPACING.md },
