@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -16,8 +16,8 @@ import { SpringPressable } from './SpringPressable';
 
 interface ScoreboardProps {
   match: Match;
-  /** Shown under the score. The default is the status or the day of kickoff. */
-  caption?: ReactNode;
+  /** Shows the status or the day of kickoff under the score. Defaults to true. */
+  hasStatus?: boolean;
   onTeamPress?(teamId: string): void;
 }
 
@@ -78,7 +78,11 @@ function ScorerColumns({ match }: { match: Match }): ReactElement {
 }
 
 /** Both teams around a large score or kickoff time, with the scorers below. */
-export function Scoreboard({ match, caption, onTeamPress }: ScoreboardProps): ReactElement {
+export function Scoreboard({
+  match,
+  hasStatus = true,
+  onTeamPress,
+}: ScoreboardProps): ReactElement {
   const scoreText = useScoreText(match);
   return (
     <View style={styles.scoreboard}>
@@ -88,7 +92,7 @@ export function Scoreboard({ match, caption, onTeamPress }: ScoreboardProps): Re
           <AppText variant="score" numberOfLines={1} adjustsFontSizeToFit>
             {scoreText}
           </AppText>
-          {caption ?? <StatusCaption match={match} />}
+          {hasStatus && <StatusCaption match={match} />}
         </View>
         <TeamColumn match={match} side="away" onTeamPress={onTeamPress} />
       </View>

@@ -26,7 +26,7 @@ function formatPhase(phase: TournamentPhase, t: TFunction): string {
   if (phase.name === 'BEFORE_KICKOFF') return t('home.phase.beforeKickoff');
   if (phase.name === 'FINISHED') return t('home.phase.finished');
   return t('home.phase.inProgress', {
-    stage: t(`common.stages.${phase.stage}`),
+    stage: t(`common.shortStages.${phase.stage}`),
     dayNumber: phase.dayNumber,
   });
 }

@@ -40,7 +40,7 @@ export const LiveMatchCard = memo(function LiveMatchCard({
             {formatShortStageLabel(match, t)}
           </AppText>
         </View>
-        <Scoreboard match={match} />
+        <Scoreboard match={match} hasStatus={false} />
       </SpringPressable>
       <LivePredictionStrip match={match} />
       <GoalOverlay match={match} />

@@ -21,7 +21,7 @@ export const matches: typeof english = {
   },
   share: 'Compartir partido',
   shareMessage: '{{description}}. Síguelo en Noventa.',
-  askAi: 'Preguntar a la IA',
+  askAi: 'Preguntar',
   askAiAboutMatch: 'Preguntar a la IA sobre este partido',
   regulationScoreAndVenue: '90 minutos: {{score}} · {{venue}}',
   goalOverlay: '¡GOL!',

@@ -21,7 +21,7 @@ export const matches: typeof english = {
   },
   share: 'Compartilhar jogo',
   shareMessage: '{{description}}. Acompanhe no Noventa.',
-  askAi: 'Perguntar à IA',
+  askAi: 'Perguntar',
   askAiAboutMatch: 'Perguntar à IA sobre este jogo',
   regulationScoreAndVenue: '90 minutos: {{score}} · {{venue}}',
   goalOverlay: 'GOL!',
