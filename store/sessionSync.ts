@@ -1,5 +1,5 @@
 import type { User } from '../domain/accounts/user';
-import { endAuthSession } from '../lib/api/auth';
+import { endAuthSession, getAuthUserId } from '../lib/api/auth';
 import { getErrorCode } from '../lib/api/errors';
 import { ensureProfile, subscribeToProfile, updateProfile } from '../lib/api/profile';
 import type { Unsubscribe } from '../lib/api/subscriptions';
@@ -52,9 +52,12 @@ function uploadDevicePreferences(profile: User): AppThunk {
 }
 
 // The server refuses a deleted account, which signs it out on each of its devices.
-function createProfileOrSignOut(): AppThunk {
+function createProfileOrSignOut(userId: string): AppThunk {
   return (_dispatch, getState, { firebase }) => {
-    ensureProfile(firebase, getDevicePreferences(getState())).catch(() => endAuthSession(firebase));
+    ensureProfile(firebase, getDevicePreferences(getState())).catch(async () => {
+      // Another user may have signed in while the request ran.
+      if (getAuthUserId(firebase) === userId) await endAuthSession(firebase);
+    });
   };
 }
 
@@ -65,13 +68,13 @@ export function startProfileSync(userId: string): AppThunk<Unsubscribe> {
     return subscribeToProfile(firebase, userId, {
       onData(profile) {
         // A snapshot can arrive between a sign-out and the removal of this listener.
-        if (firebase.auth.currentUser?.uid !== userId) return;
+        if (getAuthUserId(firebase) !== userId) return;
         if (!profile) {
-          dispatch(createProfileOrSignOut());
+          dispatch(createProfileOrSignOut(userId));
           return;
         }
         dispatch(applyProfile(profile));
-        // On every snapshot, two devices in different time zones would overwrite each other forever.
+        // Only once: two devices in different time zones would otherwise write in a loop.
         if (!hasUploadedPreferences) dispatch(uploadDevicePreferences(profile));
         hasUploadedPreferences = true;
       },

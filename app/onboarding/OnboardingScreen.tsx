@@ -45,8 +45,10 @@ export function OnboardingScreen(): ReactElement {
             {t('accounts.onboarding.tagline')}
           </AppText>
         </View>
+        {/* The language choice must be visible without scrolling. */}
+        {isShortLayout && <LanguageControl />}
         <FeatureList features={['live', 'pools', 'assistant']} />
-        <LanguageControl />
+        {!isShortLayout && <LanguageControl />}
       </ScrollContent>
     </Screen>
   );

@@ -31,6 +31,10 @@ export function subscribeToAuthUser(
   return onAuthStateChanged(auth, (user) => onChange(user?.uid ?? null));
 }
 
+export function getAuthUserId({ auth }: FirebaseClient): string | null {
+  return auth.currentUser?.uid ?? null;
+}
+
 /** The address is held by Firebase Authentication only, never by the profile. */
 export function getAccountEmail({ auth }: FirebaseClient): string | null {
   return auth.currentUser?.email ?? null;

@@ -1,8 +1,8 @@
 import { escape } from 'es-toolkit';
 
+import { LANGUAGE_NAMES } from '../../../domain/accounts/languageNames';
 import { LEGAL_PAGES } from '../../../domain/accounts/legalPages';
 import { LANGUAGES } from '../../../domain/language';
-import { LANGUAGE_NAMES } from '../../../domain/accounts/languageNames';
 import type { Page, PageContext } from './PageContext';
 import { PAGE_STYLES } from './pageStyles';
 
