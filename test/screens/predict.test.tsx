@@ -48,6 +48,14 @@ function storeDraft(status, scoresByPool) {
   return storeSlice('predictionDrafts', { M001: { status, scoresByPool } });
 }
 
+/** Leaves writes unacknowledged while the device still reports a connection. */
+async function disconnectFirestore({ firestore }) {
+  // The emulator keeps the listeners of a closed stream and fails later writes, so stop them first.
+  setAppState('background');
+  await disableNetwork(firestore);
+  setAppState('active');
+}
+
 async function readStoredScore(poolId) {
   const prediction = await readFields(`predictions/${poolId}_M001_user-1`);
   return prediction && `${prediction.home}–${prediction.away}`;
@@ -93,7 +101,7 @@ describe('saving', () => {
   it('keeps an edit made during a slow save', async () => {
     const { firebase } = await openPredict();
     await findEnabledButton(ADD_HOME_GOAL);
-    await disableNetwork(firebase.firestore);
+    await disconnectFirestore(firebase);
     await pressButton(ADD_HOME_GOAL);
     // Entering the background sends the draft without the debounce.
     setAppState('background');
@@ -109,7 +117,7 @@ describe('saving', () => {
   it('saves an unacknowledged edit after a restart', async () => {
     const services = await openPredict();
     await findEnabledButton(ADD_HOME_GOAL);
-    await disableNetwork(services.firebase.firestore);
+    await disconnectFirestore(services.firebase);
     await pressButton(ADD_HOME_GOAL);
     setAppState('background');
 
