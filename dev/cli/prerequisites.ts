@@ -5,7 +5,7 @@ import { promisify } from 'node:util';
 
 import { LOOPBACK_HOST } from '../emulators';
 
-export interface Prerequisite {
+interface Prerequisite {
   command: string;
   versionArgument: string;
   installHint: string;

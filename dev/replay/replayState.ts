@@ -13,7 +13,7 @@ const replayStateSchema = z.object({
   /** Added to every kickoff. Whole minutes, so that a match changes at most once a minute. */
   shiftMs: z.int(),
 });
-export type ReplayState = z.infer<typeof replayStateSchema>;
+type ReplayState = z.infer<typeof replayStateSchema>;
 
 /** The state of a new replay in which the tournament's instant `startTime` is `now`. */
 export function createReplayState(startTime: number, now: number): ReplayState {

@@ -2,7 +2,7 @@ import { buildReplayDocument } from '../../dev/replay/buildReplayDocument';
 import { parseFeedDocument } from '../../domain/feed/parseFeedDocument';
 
 /** The kickoff of M001, Mexico v South Africa. */
-export const KICKOFF_ISO = '2026-06-11T19:00:00.000Z';
+const KICKOFF_ISO = '2026-06-11T19:00:00.000Z';
 export const KICKOFF = Date.parse(KICKOFF_ISO);
 
 /** A feed document of group A before its first match, with `matchFields` applied to M001. */
