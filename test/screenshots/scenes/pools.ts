@@ -20,6 +20,11 @@ function waitForProfile(page) {
   return page.waitForFunction("localStorage['noventa.session']?.includes('poolIds')");
 }
 
+function waitForGlobalRank({ page, t }) {
+  const card = page.getByRole('button', { name: t('pools.global.title') });
+  return card.filter({ hasText: /\d/ }).waitFor();
+}
+
 /** Restarts the app with its stored session, while Firestore never answers. */
 async function reloadWithoutFirestore({ page }) {
   await waitForProfile(page);
@@ -40,7 +45,7 @@ async function createPool({ page, t }) {
 }
 
 export const scenes = [
-  { name: 'pools', path: 'pools', ...OWNER },
+  { name: 'pools', path: 'pools', ...OWNER, prepare: waitForGlobalRank },
   { name: 'pools-guest', path: 'pools' },
   { name: 'pools-empty', path: 'pools', ...FAN_WITHOUT_POOLS },
   { name: 'pools-offline', path: 'pools', ...OWNER, prepare: goOfflineAfter('Sunday League') },
