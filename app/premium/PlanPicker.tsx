@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
@@ -11,20 +11,34 @@ import { ACCENT_FILLS, RADIUS, SPACING } from '../../constants/theme';
 import { playSelectionHaptic } from '../../lib/device/haptics';
 import type { Plan } from '../../lib/services/Billing';
 
+// In a shorter window the footer would hide the second plan, so the plans share one row.
+const MIN_STACKED_WINDOW_HEIGHT = 800;
+
 interface PlanPickerProps {
   plans: Plan[];
-  selectedPlanId: string | undefined;
+  selectedPlanId: string;
   onSelect(planId: string): void;
+}
+
+function useIsSingleRow(): boolean {
+  return useWindowDimensions().height < MIN_STACKED_WINDOW_HEIGHT;
 }
 
 export function PlanPicker({ plans, selectedPlanId, onSelect }: PlanPickerProps): ReactElement {
   const { t } = useTranslation();
+  const isSingleRow = useIsSingleRow();
   return (
-    <View role="radiogroup" style={styles.list}>
+    <View role="radiogroup" style={[styles.list, isSingleRow && styles.singleRow]}>
       {plans.map(({ id, period, price }) => {
         const isSelected = id === selectedPlanId;
         const name = t(`premium.plans.${period}.name`);
         const renewal = t(`premium.plans.${period}.renewal`);
+        const priceText = <AppText variant="rowValue">{price}</AppText>;
+        const renewalText = (
+          <AppText variant="footnote" color="textSecondary">
+            {renewal}
+          </AppText>
+        );
         return (
           <SpringPressable
             key={id}
@@ -35,6 +49,7 @@ export function PlanPicker({ plans, selectedPlanId, onSelect }: PlanPickerProps)
               playSelectionHaptic();
               onSelect(id);
             }}
+            style={isSingleRow && styles.fill}
           >
             <Card style={[styles.plan, isSelected && styles.selectedPlan]}>
               <Icon
@@ -42,13 +57,11 @@ export function PlanPicker({ plans, selectedPlanId, onSelect }: PlanPickerProps)
                 size={22}
                 color={isSelected ? 'pools' : 'textMuted'}
               />
-              <View style={styles.text}>
+              <View style={styles.fill}>
                 <AppText variant="rowTitle">{name}</AppText>
-                <AppText variant="footnote" color="textSecondary">
-                  {renewal}
-                </AppText>
+                {isSingleRow ? priceText : renewalText}
               </View>
-              <AppText variant="rowValue">{price}</AppText>
+              {!isSingleRow && priceText}
             </Card>
           </SpringPressable>
         );
@@ -57,31 +70,34 @@ export function PlanPicker({ plans, selectedPlanId, onSelect }: PlanPickerProps)
   );
 }
 
-function PlanSkeleton(): ReactElement {
-  return (
-    <Card style={styles.plan}>
+export function PlanPickerSkeleton(): ReactElement {
+  const { t } = useTranslation();
+  const isSingleRow = useIsSingleRow();
+  const planSkeleton = (
+    <Card style={[styles.plan, isSingleRow && styles.fill]}>
       <Skeleton width={22} height={22} />
       <View style={styles.skeletonText}>
         <Skeleton width="40%" />
         <Skeleton width="65%" height={10} />
       </View>
-      <Skeleton width={52} height={16} />
     </Card>
   );
-}
-
-export function PlanPickerSkeleton(): ReactElement {
-  const { t } = useTranslation();
   return (
-    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.list}>
-      <PlanSkeleton />
-      <PlanSkeleton />
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t('common.loading')}
+      style={[styles.list, isSingleRow && styles.singleRow]}
+    >
+      {planSkeleton}
+      {planSkeleton}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   list: { gap: SPACING.sm },
+  singleRow: { flexDirection: 'row' },
   plan: {
     minHeight: 62,
     flexDirection: 'row',
@@ -93,6 +109,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.banner,
   },
   selectedPlan: { borderColor: ACCENT_FILLS.pools },
-  text: { flex: 1 },
+  fill: { flex: 1 },
   skeletonText: { flex: 1, gap: SPACING.sm },
 });

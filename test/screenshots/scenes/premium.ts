@@ -10,6 +10,11 @@ function pressSubscribe({ page, t }) {
 }
 
 export const scenes = [
+  {
+    name: 'home-ad',
+    path: '',
+    prepare: ({ page, t }) => page.getByText(t('premium.ad.title')).scrollIntoViewIfNeeded(),
+  },
   { ...OFFER, name: 'premium' },
   { name: 'premium-guest', path: 'premium' },
   { name: 'premium-active', path: 'premium', userId: 'test-premium' },
