@@ -1,5 +1,5 @@
 /** The origin of one side of a knockout match. */
-export type Slot =
+type Slot =
   | { kind: 'GROUP_RANK'; rank: number; group: string }
   | { kind: 'THIRD_PLACED'; groups: string[] }
   | { kind: 'WINNER' | 'LOSER'; matchNumber: number };

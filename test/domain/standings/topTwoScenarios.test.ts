@@ -74,6 +74,13 @@ describe('computeTopTwoScenarios', () => {
     expect(verdicts.WIN).toBe('DEPENDS');
   });
 
+  it('says DEPENDS when only one exact score would change the order', () => {
+    // After a loss, A can be second only at 1–2, which levels its head-to-head record with B and C.
+    const verdicts = computeVerdicts('A-C 2-1, C-B 2-1, D-A 1-0, D-B 5-0, A-B, C-D', 'A');
+
+    expect(verdicts.LOSS).toBe('DEPENDS');
+  });
+
   it('says DEPENDS when cards in the last match would decide', () => {
     const verdicts = computeVerdicts('C-A 1-0, C-B 1-0, C-D 1-0, A-D 1-0, B-D 1-0, A-B', 'A');
 
