@@ -20,7 +20,7 @@ export function connectToEmulators(): void {
     CLOUD_TASKS_EMULATOR_HOST: getEmulatorAddress('tasks'),
     METADATA_SERVER_DETECTION: 'none',
   });
-  initializeApp();
+  initializeApp({ projectId: DEV_PROJECT_ID });
 }
 
 async function sendRequest(
