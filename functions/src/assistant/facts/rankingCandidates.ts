@@ -2,6 +2,7 @@ import { orderBy } from 'es-toolkit';
 
 import type { AnswerCard } from '../../../../domain/assistant/chatMessage';
 import { groupBy } from '../../../../domain/collections';
+import { memoizeBySnapshot } from '../memoizeBySnapshot';
 import type { FactScope } from './factScope';
 import { formatScoreline } from './matchText';
 import {
@@ -21,17 +22,32 @@ export interface Candidate {
 }
 
 /** The order, which breaks ties in a ranking, is that of the top scorer award. */
-function listPlayerCandidates({ snapshot, getTeamName }: FactScope, teamId?: string): Candidate[] {
-  const players = snapshot.players.filter((player) => !teamId || player.teamId === teamId);
+const listPlayerValues = memoizeBySnapshot((snapshot) => {
   const goals = snapshot.matches.flatMap((match) => match.goals);
   const goalsByPlayerId = groupBy(goals, ({ playerId }) => playerId);
-  return orderBy(players, ['goals', 'assists', 'minutes'], ['desc', 'desc', 'asc']).map(
-    (player) => ({
+  const players = orderBy(
+    snapshot.players,
+    ['goals', 'assists', 'minutes'],
+    ['desc', 'desc', 'asc'],
+  );
+  return players.map((player) => ({
+    player,
+    values: computePlayerValues(snapshot, player, goalsByPlayerId.get(player.id) ?? []),
+  }));
+});
+
+const listTeamValues = memoizeBySnapshot((snapshot) =>
+  snapshot.teams.map((team) => ({ team, values: computeTeamValues(snapshot, team) })),
+);
+
+function listPlayerCandidates({ snapshot, getTeamName }: FactScope, teamId?: string): Candidate[] {
+  return listPlayerValues(snapshot)
+    .filter(({ player }) => !teamId || player.teamId === teamId)
+    .map(({ player, values }) => ({
       name: teamId ? player.name : `${player.name} (${getTeamName(player.teamId)})`,
       card: { type: 'PLAYER', id: player.id },
-      values: computePlayerValues(snapshot, player, goalsByPlayerId.get(player.id) ?? []),
-    }),
-  );
+      values,
+    }));
 }
 
 export function listCandidates(
@@ -41,10 +57,10 @@ export function listCandidates(
 ): Candidate[] {
   if (subject === 'players') return listPlayerCandidates(scope, teamId);
   if (subject === 'teams') {
-    return scope.snapshot.teams.map((team) => ({
+    return listTeamValues(scope.snapshot).map(({ team, values }) => ({
       name: scope.getTeamName(team.id),
       card: { type: 'TEAM', id: team.id },
-      values: computeTeamValues(scope.snapshot, team),
+      values,
     }));
   }
   return scope.snapshot.matches.map((match) => ({

@@ -5,6 +5,7 @@ import type { Language } from '../../../../domain/language';
 import type { Player } from '../../../../domain/tournament/player';
 import type { TournamentSnapshot } from '../../../../domain/tournament/snapshot';
 import type { Team } from '../../../../domain/tournament/team';
+import { memoizeBySnapshot } from '../memoizeBySnapshot';
 import { COMMON_WORD_KEYS } from './commonWords';
 import { createPhraseIndex, createPhraseKey, findPhraseKeys, type PhraseIndex } from './phrases';
 
@@ -57,6 +58,8 @@ function createNameIndex({ teams, players }: TournamentSnapshot): PhraseIndex<En
   return index;
 }
 
+const getNameIndex = memoizeBySnapshot(createNameIndex);
+
 function listNameKeys(text: string, index: PhraseIndex<Entity>, language: Language): string[] {
   const capitalizedWords = text.match(/(?<=[\p{L},] )\p{Lu}\p{Ll}+/gu) ?? [];
   const capitalizedKeys = capitalizedWords.map(createPhraseKey);
@@ -90,7 +93,7 @@ export function recognizeEntities(
   snapshot: TournamentSnapshot,
   language: Language,
 ): Entities {
-  const index = createNameIndex(snapshot);
+  const index = getNameIndex(snapshot);
   const candidateLists = listNameKeys(text, index, language).map((key) => index.get(key) ?? []);
   const teams = uniq([
     ...findTeamsByCode(text, snapshot.teams),
