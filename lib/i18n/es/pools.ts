@@ -103,7 +103,7 @@ export const pools: typeof english = {
   finalRank: 'Terminaste {{rank}} de {{total, number}}',
   global: {
     title: 'Clasificación global',
-    poolName: 'Quiniela global',
+    poolName: 'Global',
     tagline: 'Compite con hinchas de todo el mundo',
     ownRank: 'Vas {{rank}} de {{total, number}}',
     description: 'Los {{size}} mejores, al día tras cada partido',
