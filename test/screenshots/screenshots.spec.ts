@@ -24,15 +24,25 @@ const allScenes = [
   ...premiumScenes,
 ];
 
+// A signed-in user's language is stored in the profile, so only one can be captured at a time.
+function getVariantBatches({ userId }) {
+  const variantNames = Object.keys(VARIANTS);
+  if (!userId) return [variantNames];
+  return groupBy(variantNames, (name) => VARIANTS[name].language).values();
+}
+
 for (const [startTime, scenes] of groupBy(allScenes, (scene) => scene.startTime ?? 'group-stage')) {
   test.describe(startTime, () => {
     test.beforeAll(() => seedBackend(startTime));
 
     for (const scene of scenes) {
-      for (const variantName of Object.keys(VARIANTS)) {
-        test(`${scene.name}.${variantName}`, ({ browser }) =>
-          captureScene(scene, variantName, { browser, appUrl: PREVIEW_URL }));
-      }
+      test(scene.name, async ({ browser }) => {
+        for (const variantNames of getVariantBatches(scene)) {
+          await Promise.all(
+            variantNames.map((name) => captureScene(scene, name, { browser, appUrl: PREVIEW_URL })),
+          );
+        }
+      });
     }
   });
 }
