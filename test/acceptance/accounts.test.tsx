@@ -150,7 +150,8 @@ describe('acceptance: language', () => {
 
   function listEnglishTexts() {
     const texts = screen.getAllByText(/./).map(({ props }) => props.children);
-    return texts.filter((text) => englishOnlyTexts.has(text));
+    // A single letter can be a group's name as well as an English column heading.
+    return texts.filter((text) => englishOnlyTexts.has(text) && text.length > 1);
   }
 
   it('turns Settings Portuguese without a restart', async () => {

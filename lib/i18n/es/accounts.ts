@@ -2,7 +2,7 @@ import type { accounts as english } from '../en/accounts';
 
 export const accounts: typeof english = {
   onboarding: {
-    tagline: 'Cada partido, cada pronóstico, cada amigo.',
+    tagline: 'Tus partidos, pronósticos y amigos.',
     skip: 'Omitir',
   },
   features: {
