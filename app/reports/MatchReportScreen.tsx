@@ -62,7 +62,6 @@ function PremiumContent({ match, kind }: ReportProps): ReactElement {
       <ReportSection match={match} kind={kind} />
       <MatchFiguresCard match={match} />
       <ForecastCard match={match} />
-      <FormCard match={match} />
     </>
   );
 }

@@ -133,6 +133,12 @@ describe('the summary', () => {
     expect(await screen.findByLabelText('Shots: 16, 3')).toBeOnTheScreen();
   });
 
+  it("shows both teams' form", async () => {
+    await openSummary();
+
+    expect(await findHeading('Form in this tournament')).toBeOnTheScreen();
+  });
+
   it('shows the points that the suggested score earned', async () => {
     await seedForecast('M001');
 
