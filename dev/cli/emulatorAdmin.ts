@@ -15,12 +15,14 @@ function getEmulatorAddress(emulatorName: EmulatorName): string {
 export function connectToEmulators(): void {
   Object.assign(process.env, {
     GCLOUD_PROJECT: DEV_PROJECT_ID,
+    FIREBASE_CONFIG: JSON.stringify({ projectId: DEV_PROJECT_ID }),
     FIREBASE_AUTH_EMULATOR_HOST: getEmulatorAddress('auth'),
     FIRESTORE_EMULATOR_HOST: getEmulatorAddress('firestore'),
     CLOUD_TASKS_EMULATOR_HOST: getEmulatorAddress('tasks'),
     METADATA_SERVER_DETECTION: 'none',
   });
-  initializeApp({ projectId: DEV_PROJECT_ID });
+  // Importing dev/functions also initializes the app, and only a call without options may repeat it.
+  initializeApp();
 }
 
 async function sendRequest(
