@@ -1,48 +1,46 @@
+import {
+  answerCallable,
+  buildCallableError,
+  goOffline,
+  pressButton,
+  stallCallable,
+} from '../sceneSteps';
+
 const SECRET = 'a'.repeat(64);
-const CORS_HEADERS = { 'Access-Control-Allow-Origin': '*' };
 
-function answerCallable(page, functionName, result) {
-  return page.route(`**/${functionName}`, (route) =>
-    route.fulfill({ headers: CORS_HEADERS, json: { result } }),
-  );
+function rejectCallable(context, functionName, code) {
+  return answerCallable(context, functionName, { status: 400, json: buildCallableError(code) });
 }
 
-function rejectCallable(page, functionName, code) {
-  const error = { status: 'FAILED_PRECONDITION', message: code, details: { code } };
-  return page.route(`**/${functionName}`, (route) =>
-    route.fulfill({ status: 400, headers: CORS_HEADERS, json: { error } }),
-  );
+function openTestLogins(context) {
+  return pressButton(context, 'accounts.options.provider', { provider: 'Google' });
 }
 
-function pressButton(page, name) {
-  return page.getByRole('button', { name }).last().click();
+function fillField({ page, t }, translationKey, text) {
+  return page.getByLabel(t(translationKey)).fill(text);
 }
 
-function goOffline({ page }) {
-  return page.context().setOffline(true);
-}
-
-async function submitAddress({ page, t }, email = 'alex@example.com') {
-  await page.getByLabel(t('accounts.address.label')).fill(email);
-  await pressButton(page, t('accounts.address.submit'));
+async function submitAddress(context, email = 'alex@example.com') {
+  await fillField(context, 'accounts.address.label', email);
+  await pressButton(context, 'accounts.address.submit');
 }
 
 // The request is answered in the browser, so that repeated captures meet no rate limit.
-async function openCodeStep({ page, t }) {
-  await answerCallable(page, 'requestSignInLink', { verifier: SECRET });
-  await submitAddress({ page, t });
-  await page.getByLabel(t('accounts.code.label')).waitFor();
+async function openCodeStep(context) {
+  await answerCallable(context, 'requestSignInLink', { json: { result: { verifier: SECRET } } });
+  await submitAddress(context);
+  await context.page.getByLabel(context.t('accounts.code.label')).waitFor();
 }
 
-async function submitRejectedCode({ page, t }, errorCode) {
-  await openCodeStep({ page, t });
-  await rejectCallable(page, 'verifySignInLink', errorCode);
-  await page.getByLabel(t('accounts.code.label')).fill('482913');
+async function submitRejectedCode(context, errorCode) {
+  await openCodeStep(context);
+  await rejectCallable(context, 'verifySignInLink', errorCode);
+  await fillField(context, 'accounts.code.label', '482913');
 }
 
-async function openAccountOffline({ page, t }) {
-  await page.getByLabel(t('settings.name.label')).fill('Alex Silva');
-  await goOffline({ page });
+async function openAccountOffline(context) {
+  await fillField(context, 'settings.name.label', 'Alex Silva');
+  await goOffline(context);
 }
 
 export const scenes = [
@@ -52,17 +50,17 @@ export const scenes = [
     name: 'onboarding-error',
     path: '',
     isFirstLaunch: true,
-    async prepare({ page }) {
-      await page.route(/accounts:signInWithIdp/, (route) => route.abort());
-      await pressButton(page, 'Google');
-      await pressButton(page, 'Alex');
+    async prepare(context) {
+      await context.page.route(/accounts:signInWithIdp/, (route) => route.abort());
+      await openTestLogins(context);
+      await context.page.getByRole('button', { name: 'Alex' }).click();
     },
   },
   { name: 'sign-in', path: 'sign-in-options' },
   {
     name: 'sign-in-test-logins',
     path: 'sign-in-options',
-    prepare: ({ page }) => pressButton(page, 'Google'),
+    prepare: openTestLogins,
   },
   { name: 'email-address', path: 'sign-in' },
   {
@@ -97,7 +95,7 @@ export const scenes = [
     name: 'email-link-loading',
     path: 'sign-in',
     async prepare({ page, t }) {
-      await page.route('**/verifySignInLink', () => {});
+      await stallCallable({ page }, 'verifySignInLink');
       await page.goto(`${page.url()}?token=${SECRET}`);
       await page.getByText(t('accounts.link.progress')).waitFor();
     },
@@ -111,9 +109,9 @@ export const scenes = [
     name: 'account-name-invalid',
     path: 'account',
     userId: 'test-free',
-    async prepare({ page, t }) {
-      await page.getByLabel(t('settings.name.label')).fill('A');
-      await pressButton(page, t('common.save'));
+    async prepare(context) {
+      await fillField(context, 'settings.name.label', 'A');
+      await pressButton(context, 'common.save');
     },
   },
   { name: 'account-offline', path: 'account', userId: 'test-free', prepare: openAccountOffline },
@@ -121,13 +119,13 @@ export const scenes = [
     name: 'account-sign-out',
     path: 'account',
     userId: 'test-free',
-    prepare: ({ page, t }) => pressButton(page, t('settings.signOut.action')),
+    prepare: (context) => pressButton(context, 'settings.signOut.action'),
   },
   {
     name: 'account-deletion',
     path: 'account',
     userId: 'test-premium',
-    prepare: ({ page, t }) => pressButton(page, t('settings.deletion.action')),
+    prepare: (context) => pressButton(context, 'settings.deletion.action'),
   },
   { name: 'about', path: 'about' },
 ];

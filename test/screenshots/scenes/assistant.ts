@@ -1,34 +1,34 @@
+import {
+  answerCallable,
+  buildCallableError,
+  getButton,
+  goOffline,
+  pressButton,
+  stallCallable,
+} from '../sceneSteps';
+
 const PREMIUM_USER_ID = 'test-premium';
 
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-function fulfillCallable(page, functionName, body) {
-  const headers = { 'access-control-allow-origin': '*' };
-  return page.route(`**/${functionName}`, (route) => route.fulfill({ headers, body }));
-}
-
-function failAnswers(page, code) {
-  const error = { status: 'UNAVAILABLE', message: code, details: { code } };
-  return fulfillCallable(page, 'askAssistant', `data: ${JSON.stringify({ error })}\n\n`);
+function failAnswers(context, code) {
+  const body = `data: ${JSON.stringify(buildCallableError(code))}\n\n`;
+  return answerCallable(context, 'askAssistant', { body });
 }
 
 async function sendQuestion({ page, t }, text) {
   await page.getByLabel(t('assistant.input.label')).fill(text);
-  await getButton(page, t('assistant.input.send')).click();
+  await pressButton({ page, t }, 'assistant.input.send');
 }
 
 async function sendFirstQuestion({ page, t }, text = t('assistant.prompts.topScorer')) {
   await sendQuestion({ page, t }, text);
-  await getButton(page, t('assistant.consent.agree')).click();
+  await pressButton({ page, t }, 'assistant.consent.agree');
 }
 
 async function askAndWaitForAnswer({ page, t }, text) {
   const response = page.waitForResponse('**/askAssistant', { timeout: 90_000 });
   await sendFirstQuestion({ page, t }, text);
   await response;
-  await getButton(page, t('assistant.clear.action'))
+  await getButton({ page, t }, 'assistant.clear.action')
     .and(page.locator(':not([aria-disabled])'))
     .waitFor();
 }
@@ -71,7 +71,7 @@ export const scenes = [
     name: 'assistant-loading',
     path: 'assistant',
     async prepare(context) {
-      await context.page.route('**/askAssistant', () => {});
+      await stallCallable(context, 'askAssistant');
       await sendFirstQuestion(context);
     },
   },
@@ -79,7 +79,7 @@ export const scenes = [
     name: 'assistant-error',
     path: 'assistant',
     async prepare(context) {
-      await failAnswers(context.page, 'ASSISTANT_FAILED');
+      await failAnswers(context, 'ASSISTANT_FAILED');
       await sendFirstQuestion(context);
     },
   },
@@ -87,13 +87,13 @@ export const scenes = [
     name: 'assistant-limit',
     path: 'assistant',
     async prepare(context) {
-      await failAnswers(context.page, 'QUESTION_LIMIT_REACHED');
+      await failAnswers(context, 'QUESTION_LIMIT_REACHED');
       await sendFirstQuestion(context);
     },
   },
   {
     name: 'assistant-offline',
     path: 'assistant',
-    prepare: ({ page }) => page.context().setOffline(true),
+    prepare: goOffline,
   },
 ];

@@ -1,4 +1,4 @@
-import { reloadWithStorage } from '../reloadWithStorage';
+import { abortCallable, goOffline, restartWithStorageEntry } from '../sceneSteps';
 
 function scrollToSection({ page, t }) {
   return page
@@ -7,7 +7,7 @@ function scrollToSection({ page, t }) {
 }
 
 async function showSwitches({ page, t }, permission) {
-  await reloadWithStorage(page, 'dev.pushPermission', permission);
+  await restartWithStorageEntry({ page }, 'dev.pushPermission', permission);
   await page.getByRole('switch', { name: t('notifications.all') }).waitFor();
   await scrollToSection({ page, t });
 }
@@ -26,14 +26,14 @@ export const scenes = [
     name: 'settings-notifications-offline',
     async prepare(context) {
       await showSwitches(context, 'granted');
-      await context.page.context().setOffline(true);
+      await goOffline(context);
     },
   },
   {
     ...SETTINGS,
     name: 'settings-notifications-error',
     async prepare(context) {
-      await context.page.route('**/registerPushToken', (route) => route.abort());
+      await abortCallable(context, 'registerPushToken');
       await showSwitches(context, 'granted');
     },
   },

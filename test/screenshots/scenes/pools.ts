@@ -1,23 +1,21 @@
-import { reloadWithStorage } from '../reloadWithStorage';
+import {
+  goOffline,
+  pressButton,
+  restartApp,
+  restartWithStorageEntry,
+  selectTab,
+  stallFirestore,
+  waitForProfile,
+} from '../sceneSteps';
 
 const OWNER = { userId: 'test-owner' };
 const PREMIUM_MEMBER = { userId: 'test-premium' };
 const FAN_WITHOUT_POOLS = { userId: 'fan-1' };
 const POOL_PATH = 'pool/sunday-league';
 
-function pressControl(translationKey, role = 'button') {
-  return ({ page, t }) => page.getByRole(role, { name: t(translationKey), exact: true }).click();
-}
-
-function goOfflineAfter(text) {
-  return async ({ page }) => {
-    await page.getByText(text).filter({ visible: true }).first().waitFor();
-    await page.context().setOffline(true);
-  };
-}
-
-function waitForProfile(page) {
-  return page.waitForFunction("localStorage['noventa.session']?.includes('poolIds')");
+async function goOfflineAfterText({ page }, text) {
+  await page.getByText(text).filter({ visible: true }).first().waitFor();
+  await goOffline({ page });
 }
 
 function waitForGlobalRank({ page, t }) {
@@ -26,21 +24,21 @@ function waitForGlobalRank({ page, t }) {
 }
 
 /** Restarts the app with its stored session, while Firestore never answers. */
-async function reloadWithoutFirestore({ page }) {
-  await waitForProfile(page);
-  await page.route(/google\.firestore/, () => {});
-  await page.reload({ timeout: 120_000 });
+async function restartWithoutFirestore(context) {
+  await waitForProfile(context);
+  await stallFirestore(context);
+  await restartApp(context);
 }
 
 async function restoreFailedDrafts({ page }) {
   const draft = { scoresByPool: { 'sunday-league': { home: 10, away: 12 } }, status: 'FAILED' };
   const entry = { version: 1, value: { M049: draft, M053: draft } };
-  await reloadWithStorage(page, 'noventa.predictionDrafts', JSON.stringify(entry));
+  await restartWithStorageEntry({ page }, 'noventa.predictionDrafts', JSON.stringify(entry));
 }
 
 async function createPool({ page, t }) {
   await page.getByRole('textbox').fill('The Office');
-  await pressControl('pools.create.submit')({ page, t });
+  await pressButton({ page, t }, 'pools.create.submit');
   await page.getByText(t('pools.invite.readyTitle')).waitFor();
 }
 
@@ -48,25 +46,34 @@ export const scenes = [
   { name: 'pools', path: 'pools', ...OWNER, prepare: waitForGlobalRank },
   { name: 'pools-guest', path: 'pools' },
   { name: 'pools-empty', path: 'pools', ...FAN_WITHOUT_POOLS },
-  { name: 'pools-offline', path: 'pools', ...OWNER, prepare: goOfflineAfter('Sunday League') },
+  {
+    name: 'pools-offline',
+    path: 'pools',
+    ...OWNER,
+    prepare: (context) => goOfflineAfterText(context, 'Sunday League'),
+  },
   {
     name: 'pools-offline-unloaded',
     path: 'matches',
     ...OWNER,
-    async prepare({ page, t }) {
-      await waitForProfile(page);
-      await page.context().setOffline(true);
-      await pressControl('common.tabs.Pools', 'tab')({ page, t });
+    async prepare(context) {
+      await waitForProfile(context);
+      await goOffline(context);
+      await selectTab(context, 'common.tabs.Pools');
     },
   },
-  { name: 'pools-scoring-sheet', path: 'pools', prepare: pressControl('pools.scoring.title') },
+  {
+    name: 'pools-scoring-sheet',
+    path: 'pools',
+    prepare: (context) => pressButton(context, 'pools.scoring.title'),
+  },
   { name: 'pools-after-final', path: 'pools', startTime: 'after-final', ...PREMIUM_MEMBER },
   { name: 'create-pool', path: 'create-pool', ...OWNER },
   {
     name: 'create-pool-invalid',
     path: 'create-pool',
     ...OWNER,
-    prepare: pressControl('pools.create.submit'),
+    prepare: (context) => pressButton(context, 'pools.create.submit'),
   },
   { name: 'create-pool-done', path: 'create-pool', userId: 'fan-2', prepare: createPool },
   { name: 'join-pool', path: 'join', ...OWNER },
@@ -75,34 +82,39 @@ export const scenes = [
     name: 'join-pool-not-found',
     path: 'join/K7PX2',
     ...OWNER,
-    prepare: pressControl('pools.join.submit'),
+    prepare: (context) => pressButton(context, 'pools.join.submit'),
   },
   { name: 'pool-detail-live', path: POOL_PATH, ...PREMIUM_MEMBER },
   {
     name: 'pool-detail-confirmed',
     path: 'pool/familia',
     ...OWNER,
-    prepare: pressControl('pools.leaderboard.confirmed', 'tab'),
+    prepare: (context) => selectTab(context, 'pools.leaderboard.confirmed'),
   },
   {
     name: 'pool-detail-image',
     path: POOL_PATH,
     ...OWNER,
-    prepare: pressControl('pools.image.title'),
+    prepare: (context) => pressButton(context, 'pools.image.title'),
   },
-  { name: 'pool-detail-offline', path: POOL_PATH, ...OWNER, prepare: goOfflineAfter('Sofia') },
+  {
+    name: 'pool-detail-offline',
+    path: POOL_PATH,
+    ...OWNER,
+    prepare: (context) => goOfflineAfterText(context, 'Sofia'),
+  },
   {
     name: 'pool-detail-loading',
     path: POOL_PATH,
     ...OWNER,
-    prepare: reloadWithoutFirestore,
+    prepare: restartWithoutFirestore,
   },
   {
     name: 'pool-detail-error',
     path: POOL_PATH,
     ...OWNER,
     async prepare({ page, t }) {
-      await reloadWithoutFirestore({ page });
+      await restartWithoutFirestore({ page });
       await page.getByText(t('common.loadFailed')).waitFor();
     },
   },
@@ -114,7 +126,7 @@ export const scenes = [
     name: 'pool-member-report',
     path: `${POOL_PATH}/member/friend-1`,
     ...OWNER,
-    prepare: pressControl('pools.member.report'),
+    prepare: (context) => pressButton(context, 'pools.member.report'),
   },
   { name: 'pool-settings', path: `${POOL_PATH}/settings`, ...OWNER },
   { name: 'pool-settings-member', path: `${POOL_PATH}/settings`, ...PREMIUM_MEMBER },
@@ -122,7 +134,7 @@ export const scenes = [
     name: 'pool-settings-delete',
     path: `${POOL_PATH}/settings`,
     ...OWNER,
-    prepare: pressControl('pools.delete.action'),
+    prepare: (context) => pressButton(context, 'pools.delete.action'),
   },
   { name: 'global-leaderboard', path: 'leaderboard', ...FAN_WITHOUT_POOLS },
   { name: 'predict', path: 'predict', ...OWNER },
@@ -133,9 +145,9 @@ export const scenes = [
     name: 'predict-offline',
     path: 'predict',
     ...OWNER,
-    prepare: ({ page, t }) => goOfflineAfter(t('predictions.status.COMPLETE'))({ page }),
+    prepare: ({ page, t }) => goOfflineAfterText({ page }, t('predictions.status.COMPLETE')),
   },
-  { name: 'predict-loading', path: 'predict', ...OWNER, prepare: reloadWithoutFirestore },
+  { name: 'predict-loading', path: 'predict', ...OWNER, prepare: restartWithoutFirestore },
   {
     name: 'predict-not-saved',
     path: 'predict?poolId=sunday-league',

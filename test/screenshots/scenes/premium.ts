@@ -1,12 +1,17 @@
 import { DAY_MS } from '../../../domain/time';
-import { reloadWithStorage } from '../reloadWithStorage';
+import {
+  abortCallable,
+  goOffline,
+  pressButton,
+  restartWithStorageEntry,
+  stallCallable,
+} from '../sceneSteps';
 
 const SCENARIO_KEY = 'dev.billingScenario';
 const OFFER = { path: 'premium', userId: 'test-free' };
 
-function pressSubscribe({ page, t }) {
-  const name = t('premium.plans.month.subscribe', { price: '$2.99' });
-  return page.getByRole('button', { name }).click();
+function pressSubscribe(context) {
+  return pressButton(context, 'premium.plans.month.subscribe', { price: '$2.99' });
 }
 
 export const scenes = [
@@ -31,19 +36,19 @@ export const scenes = [
   {
     ...OFFER,
     name: 'premium-loading',
-    prepare: ({ page }) => reloadWithStorage(page, SCENARIO_KEY, 'stalled'),
+    prepare: (context) => restartWithStorageEntry(context, SCENARIO_KEY, 'stalled'),
   },
   {
     ...OFFER,
     name: 'premium-store-unavailable',
-    prepare: ({ page }) => reloadWithStorage(page, SCENARIO_KEY, 'unavailable'),
+    prepare: (context) => restartWithStorageEntry(context, SCENARIO_KEY, 'unavailable'),
   },
-  { ...OFFER, name: 'premium-offline', prepare: ({ page }) => page.context().setOffline(true) },
+  { ...OFFER, name: 'premium-offline', prepare: goOffline },
   ...['cancelled', 'failed'].map((scenario) => ({
     ...OFFER,
     name: `premium-${scenario}`,
     async prepare(context) {
-      await reloadWithStorage(context.page, SCENARIO_KEY, scenario);
+      await restartWithStorageEntry(context, SCENARIO_KEY, scenario);
       await pressSubscribe(context);
     },
   })),
@@ -51,7 +56,7 @@ export const scenes = [
     ...OFFER,
     name: 'premium-purchasing',
     async prepare(context) {
-      await context.page.route('**/verifyReceipt', () => {});
+      await stallCallable(context, 'verifyReceipt');
       await pressSubscribe(context);
     },
   },
@@ -59,7 +64,7 @@ export const scenes = [
     ...OFFER,
     name: 'premium-unverified',
     async prepare(context) {
-      await context.page.route('**/verifyReceipt', (route) => route.abort());
+      await abortCallable(context, 'verifyReceipt');
       await pressSubscribe(context);
     },
   },

@@ -1,3 +1,13 @@
+import {
+  abortCallable,
+  getButton,
+  goOffline,
+  pressButton,
+  stallCallable,
+  stallFirestore,
+  waitForProfile,
+} from '../sceneSteps';
+
 const userId = 'test-premium';
 const ANALYSIS_PATH = 'match/M053/report/PREMATCH';
 const SUMMARY_PATH = 'match/M051/report/SUMMARY';
@@ -5,7 +15,7 @@ const SUMMARY_PATH = 'match/M051/report/SUMMARY';
 const OLDER_MATCH_PATH = 'match/M027';
 
 async function scrollToKeyFigures({ page, t }) {
-  await page.getByRole('button', { name: t('reports.text.report') }).waitFor();
+  await getButton({ page, t }, 'reports.text.report').waitFor();
   await page
     .getByRole('heading', { name: t('reports.figures.title') })
     .evaluate((heading) => heading.scrollIntoView({ block: 'center' }));
@@ -18,13 +28,9 @@ async function scrollToForm({ page, t }) {
     .evaluate((heading) => heading.scrollIntoView());
 }
 
-function waitForProfile(page) {
-  return page.waitForFunction(`localStorage['noventa.session']?.includes('${userId}')`);
-}
-
-async function openSummary({ page, t }) {
-  await waitForProfile(page);
-  await page.getByRole('button', { name: t('reports.titles.SUMMARY'), exact: true }).click();
+async function openSummary(context) {
+  await waitForProfile(context);
+  await pressButton(context, 'reports.titles.SUMMARY');
 }
 
 export const scenes = [
@@ -42,38 +48,38 @@ export const scenes = [
     name: 'report-loading',
     path: 'match/M053',
     userId,
-    async prepare({ page, t }) {
-      await waitForProfile(page);
-      await page.route(/google\.firestore/, () => {});
-      await page.getByRole('button', { name: t('reports.titles.PREMATCH') }).click();
+    async prepare(context) {
+      await waitForProfile(context);
+      await stallFirestore(context);
+      await pressButton(context, 'reports.titles.PREMATCH');
     },
   },
   {
     name: 'report-generating',
     path: OLDER_MATCH_PATH,
     userId,
-    async prepare({ page, t }) {
-      await page.route(/requestMatchSummary/, () => {});
-      await openSummary({ page, t });
+    async prepare(context) {
+      await stallCallable(context, 'requestMatchSummary');
+      await openSummary(context);
     },
   },
   {
     name: 'report-error',
     path: OLDER_MATCH_PATH,
     userId,
-    async prepare({ page, t }) {
-      await page.route(/requestMatchSummary/, (route) => route.abort());
-      await openSummary({ page, t });
+    async prepare(context) {
+      await abortCallable(context, 'requestMatchSummary');
+      await openSummary(context);
     },
   },
   {
     name: 'report-offline',
     path: OLDER_MATCH_PATH,
     userId,
-    async prepare({ page, t }) {
-      await waitForProfile(page);
-      await page.context().setOffline(true);
-      await openSummary({ page, t });
+    async prepare(context) {
+      await waitForProfile(context);
+      await goOffline(context);
+      await openSummary(context);
     },
   },
 ];
