@@ -2,6 +2,7 @@ import { collection, doc, onSnapshot, query, Timestamp, where } from 'firebase/f
 import type * as z from 'zod';
 
 import { DomainError } from '../../domain/errors';
+import { SECOND_MS } from '../../domain/time';
 import {
   FEED_STATUS_PATH,
   feedStatusSchema,
@@ -18,17 +19,28 @@ import {
   type Unsubscribe,
 } from './subscriptions';
 
-/** Reports an error whenever Firestore loses its connection, and data again when it returns. */
+// A restarted listener first reports the cached document, so a cached snapshot alone is no failure.
+const RECONNECT_TIMEOUT_MS = 5 * SECOND_MS;
+
+/** Reports an error when Firestore stays disconnected, and data again when it reconnects. */
 export function subscribeToFeedStatus(
   { firestore }: FirebaseClient,
   observer: Observer<FeedStatus>,
 ): Unsubscribe {
-  return onSnapshot(
+  let timeoutId: ReturnType<typeof setTimeout> | undefined;
+
+  function reportDisconnection(): void {
+    const message = `Firestore did not reconnect within ${RECONNECT_TIMEOUT_MS} ms`;
+    observer.onError(new DomainError('NETWORK_UNAVAILABLE', message));
+  }
+
+  const unsubscribe = onSnapshot(
     doc(firestore, FEED_STATUS_PATH),
     { includeMetadataChanges: true },
     (snapshot) => {
+      clearTimeout(timeoutId);
       if (snapshot.metadata.fromCache) {
-        observer.onError(new DomainError('NETWORK_UNAVAILABLE', 'Firestore is unreachable'));
+        timeoutId = setTimeout(reportDisconnection, RECONNECT_TIMEOUT_MS);
         return;
       }
       const result = feedStatusSchema.safeParse(snapshot.data());
@@ -37,6 +49,10 @@ export function subscribeToFeedStatus(
     },
     observer.onError,
   );
+  return () => {
+    clearTimeout(timeoutId);
+    unsubscribe();
+  };
 }
 
 interface ChangeQuery<Value> {

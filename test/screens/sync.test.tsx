@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, waitFor } from '@testing-library/react-native';
-import { disableNetwork } from 'firebase/firestore';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { disableNetwork, onSnapshotsInSync } from 'firebase/firestore';
 
 import { MINUTE_MS } from '../../domain/time';
 import { buildMatch } from '../support/builders';
@@ -21,6 +21,13 @@ async function renderSyncedLiveMatch() {
 function storeCachedMatch(datasetId) {
   const match = buildMatch({ ...LIVE_FIELDS, id: 'M002', homeTeamId: 'KOR', awayTeamId: 'CZE' });
   return storeSlice('matches', { datasetId, cursor: 1, documentsById: { M002: match } });
+}
+
+/** Resolves once every active listener has delivered its snapshot and React has rendered it. */
+async function waitForSnapshotsInSync(firestore) {
+  let unsubscribe;
+  await act(() => new Promise((resolve) => (unsubscribe = onSnapshotsInSync(firestore, resolve))));
+  unsubscribe();
 }
 
 describe('the cache', () => {
@@ -75,6 +82,17 @@ describe('the offline banner', () => {
     expect(await screen.findByText('Offline, updated 24 Jun 17:05')).toBeOnTheScreen();
   });
 
+  it('disappears when the connection returned in the background without an event', async () => {
+    const { networkMonitor } = await renderApp({ isOnline: false });
+    await screen.findByText('Offline, not updated yet');
+    setAppState('background');
+    networkMonitor.isOnline = true;
+
+    setAppState('active');
+
+    expect(screen.queryByText('Offline, not updated yet')).not.toBeOnTheScreen();
+  });
+
   it('names no time on a first launch', async () => {
     await renderApp({ isOnline: false });
 
@@ -107,6 +125,17 @@ describe('the delay banner', () => {
     await disableNetwork(firebase.firestore);
 
     expect(await screen.findByText('Live data delayed')).toBeOnTheScreen();
+  });
+
+  it('stays hidden while the listeners reconnect on return to the foreground', async () => {
+    const { firebase } = await renderSyncedLiveMatch();
+    setAppState('background');
+    await disableNetwork(firebase.firestore);
+
+    setAppState('active');
+    await waitForSnapshotsInSync(firebase.firestore);
+
+    expect(screen.queryByText('Live data delayed')).not.toBeOnTheScreen();
   });
 
   it('shows when nothing has arrived for 3 minutes during play', async () => {
