@@ -32,6 +32,12 @@ it('filters by group', () => {
   expect(screen.getByRole('button', { name: /^Switzerland 2, Canada 1/ })).toBeOnTheScreen();
 });
 
+it('shows the earlier days of a list that is too short to scroll', () => {
+  selectFilter('Group', 'Group B');
+
+  expect(screen.getAllByRole('button', { name: /, Group B$/ })).toHaveLength(6);
+});
+
 it('restores the list when filters without a match are cleared', () => {
   selectFilter('Stage', 'Final');
   selectFilter('Group', 'Group B');

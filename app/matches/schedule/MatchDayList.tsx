@@ -2,6 +2,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import {
   FlatList,
   StyleSheet,
+  useWindowDimensions,
   type NativeScrollEvent,
   type NativeSyntheticEvent,
 } from 'react-native';
@@ -37,6 +38,8 @@ export function MatchDayList({ days, todayStart }: MatchDayListProps): ReactElem
   const initialIndex = findCurrentDayIndex(days, todayStart);
   const [selectedIndex, setSelectedIndex] = useState(initialIndex);
   const layouts = computeDayLayouts(days);
+  const contentHeight = layouts.reduce((sum, { length }) => sum + length, 0);
+  const isShortList = contentHeight <= useWindowDimensions().height;
 
   function scrollToDay(index: number): void {
     setSelectedIndex(index);
@@ -53,6 +56,12 @@ export function MatchDayList({ days, todayStart }: MatchDayListProps): ReactElem
     setSelectedIndex((index) => (isAtEnd ? Math.max(index, topIndex) : topIndex));
   }
 
+  // FlatList leaves the days before `initialScrollIndex` blank until its first scroll event, which
+  // never occurs in a list that fits on the screen.
+  const initialPositionProps = isShortList
+    ? { initialNumToRender: days.length, onContentSizeChange: () => scrollToDay(selectedIndex) }
+    : { initialNumToRender: 3, initialScrollIndex: initialIndex };
+
   return (
     <>
       <DateStrip
@@ -67,8 +76,7 @@ export function MatchDayList({ days, todayStart }: MatchDayListProps): ReactElem
         keyExtractor={({ dayStart }) => String(dayStart)}
         renderItem={({ item }) => <MatchDaySection day={item} todayStart={todayStart} />}
         getItemLayout={(_days, index) => layouts[index] ?? { index, offset: 0, length: 0 }}
-        initialScrollIndex={initialIndex}
-        initialNumToRender={3}
+        {...initialPositionProps}
         windowSize={5}
         onScroll={selectTopDay}
         scrollEventThrottle={32}
