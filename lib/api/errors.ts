@@ -3,6 +3,11 @@ import * as z from 'zod';
 import { DomainError, errorCodeSchema, type ErrorCode } from '../../domain/errors';
 
 const callableErrorSchema = z.object({ details: z.object({ code: errorCodeSchema }) });
+// A callable request that gets no response differs from a server error only by its HTTP status 0.
+const callableNetworkErrorSchema = z.object({
+  code: z.literal('functions/internal'),
+  message: z.string().endsWith('[0]'),
+});
 const firebaseErrorSchema = z.object({ code: z.string() });
 
 const ERROR_CODES_BY_FIREBASE_CODE: Record<string, ErrorCode> = {
@@ -19,6 +24,7 @@ export function getErrorCode(error: unknown): ErrorCode {
   if (error instanceof DomainError) return error.code;
   const callableError = callableErrorSchema.safeParse(error);
   if (callableError.success) return callableError.data.details.code;
+  if (callableNetworkErrorSchema.safeParse(error).success) return 'NETWORK_UNAVAILABLE';
   const firebaseError = firebaseErrorSchema.safeParse(error);
   if (!firebaseError.success) return 'UNEXPECTED';
   return ERROR_CODES_BY_FIREBASE_CODE[firebaseError.data.code] ?? 'UNEXPECTED';
