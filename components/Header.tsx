@@ -23,13 +23,7 @@ export function Header({ title, children, action }: HeaderProps): ReactElement {
       <IconButton icon="chevron-back" label={t('common.back')} onPress={goBack} />
       <View style={styles.title}>
         {title !== undefined && (
-          <AppText
-            role="heading"
-            variant="cardTitle"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            minimumFontScale={0.7}
-          >
+          <AppText role="heading" variant="cardTitle" numberOfLines={2} adjustsFontSizeToFit>
             {title}
           </AppText>
         )}

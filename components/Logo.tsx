@@ -27,7 +27,7 @@ export function Logo({ size }: { size: number }): ReactElement {
 
 export function Wordmark({ variant }: { variant: TextVariant }): ReactElement {
   return (
-    <AppText role="heading" variant={variant} numberOfLines={1} adjustsFontSizeToFit>
+    <AppText role="heading" variant={variant} numberOfLines={1} allowFontScaling={false}>
       Noven
       <AppText variant={variant} color="primary">
         ta
