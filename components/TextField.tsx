@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 
 import { ACCENT_FILLS, MAX_FONT_SCALE, RADIUS, SPACING } from '../constants/theme';
 import { useControlColor } from '../hooks/useControlColor';
+import { useErrorAnnouncement } from '../hooks/useErrorAnnouncement';
 import { useTheme } from '../hooks/useTheme';
 import { AppText } from './AppText';
 
@@ -27,6 +28,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? colors.primary : colors.outline;
   const borderColor = errorMessage ? colors.error : validBorderColor;
+  useErrorAnnouncement(errorMessage);
 
   return (
     <View style={styles.field}>
