@@ -1,11 +1,11 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useRef, type ComponentProps, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 
 import { AdSlot } from '../../components/AdSlot';
 import { ConnectionBanner } from '../../components/ConnectionBanner';
-import { MatchListCard } from '../../components/MatchListCard';
+import { MatchSection } from '../../components/MatchSection';
 import { PlayerLeaders } from '../../components/PlayerLeaders';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
@@ -25,19 +25,6 @@ import { HomeBanner } from './HomeBanner';
 import { LiveMatchCard } from './LiveMatchCard';
 
 const TOP_SCORER_COUNT = 5;
-
-type MatchSectionProps = ComponentProps<typeof SectionHeader> &
-  ComponentProps<typeof MatchListCard>;
-
-function MatchSection({ title, link, matches, hasDates }: MatchSectionProps): ReactElement | null {
-  if (matches.length === 0) return null;
-  return (
-    <>
-      <SectionHeader title={title} link={link} />
-      <MatchListCard matches={matches} hasDates={hasDates} />
-    </>
-  );
-}
 
 export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement {
   const { t } = useTranslation();

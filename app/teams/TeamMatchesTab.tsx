@@ -5,11 +5,10 @@ import { GroupTable } from '../../components/GroupTable';
 import { IconTile } from '../../components/IconTile';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
-import { MatchListCard } from '../../components/MatchListCard';
-import { SectionHeader } from '../../components/SectionHeader';
+import { MatchSection } from '../../components/MatchSection';
 import { getTournamentFinish, type TournamentFinish } from '../../domain/bracket/tournamentFinish';
 import { rankPlayers } from '../../domain/standings/playerLeaders';
-import { hasTeam, isMatchInPlay, isMatchUpcoming, type Match } from '../../domain/tournament/match';
+import { hasTeam, isMatchInPlay, isMatchUpcoming } from '../../domain/tournament/match';
 import type { Team } from '../../domain/tournament/team';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectMatches, selectPlayers } from '../../store/tournament';
@@ -39,21 +38,6 @@ function FinishCard({ finish }: { finish: TournamentFinish | null }): ReactEleme
   );
 }
 
-interface MatchSectionProps {
-  title: string;
-  matches: Match[];
-}
-
-function MatchSection({ title, matches }: MatchSectionProps): ReactElement | null {
-  if (matches.length === 0) return null;
-  return (
-    <>
-      <SectionHeader title={title} />
-      <MatchListCard matches={matches} hasDates />
-    </>
-  );
-}
-
 export function TeamMatchesTab({ team }: { team: Team }): ReactElement {
   const { t } = useTranslation();
   const matches = useAppSelector(selectMatches);
@@ -76,8 +60,9 @@ export function TeamMatchesTab({ team }: { team: Team }): ReactElement {
       <MatchSection
         title={t('teams.nextMatches', { count: upcomingMatches.length })}
         matches={upcomingMatches}
+        hasDates
       />
-      <MatchSection title={t('teams.results')} matches={pastMatches} />
+      <MatchSection title={t('teams.results')} matches={pastMatches} hasDates />
       {team.group !== null && <GroupTable group={team.group} highlightedTeamIds={[team.id]} />}
       <PlayerSection title={t('teams.scorers')} players={scorers} />
     </>
