@@ -3,15 +3,12 @@ import { StyleSheet, TextInput, View } from 'react-native';
 
 import { ACCENT_FILLS, MAX_FONT_SCALE, RADIUS, SPACING } from '../constants/theme';
 import { useControlColor } from '../hooks/useControlColor';
-import { useErrorAnnouncement } from '../hooks/useErrorAnnouncement';
 import { useTheme } from '../hooks/useTheme';
 import { AppText } from './AppText';
+import { FieldMessage, type FieldMessageProps } from './FieldMessage';
 
-interface TextFieldProps extends ComponentPropsWithRef<typeof TextInput> {
+interface TextFieldProps extends ComponentPropsWithRef<typeof TextInput>, FieldMessageProps {
   label: string;
-  hint?: string;
-  /** Replaces `hint`. */
-  errorMessage?: string;
 }
 
 export function TextField({
@@ -26,13 +23,12 @@ export function TextField({
   const { colors, scheme } = useTheme();
   const backgroundColor = useControlColor();
   const [isFocused, setIsFocused] = useState(false);
-  const validBorderColor = isFocused ? colors.primary : colors.outline;
+  const validBorderColor = isFocused ? ACCENT_FILLS.primary : colors.outline;
   const borderColor = errorMessage ? colors.error : validBorderColor;
-  useErrorAnnouncement(errorMessage);
 
   return (
     <View style={styles.field}>
-      <AppText aria-hidden variant="label" color="textMuted" style={styles.caption}>
+      <AppText aria-hidden variant="label" color="textMuted" style={styles.label}>
         {label}
       </AppText>
       <TextInput
@@ -52,29 +48,14 @@ export function TextField({
         style={[styles.input, { color: colors.textPrimary, backgroundColor, borderColor }, style]}
         {...inputProps}
       />
-      {errorMessage !== undefined && (
-        <AppText
-          role="alert"
-          aria-live="polite"
-          variant="label"
-          color="error"
-          style={styles.caption}
-        >
-          {errorMessage}
-        </AppText>
-      )}
-      {errorMessage === undefined && hint !== undefined && (
-        <AppText variant="footnote" color="textMuted" style={styles.caption}>
-          {hint}
-        </AppText>
-      )}
+      <FieldMessage hint={hint} errorMessage={errorMessage} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   field: { gap: SPACING.sm },
-  caption: { paddingHorizontal: SPACING.xs },
+  label: { paddingHorizontal: SPACING.xs },
   input: {
     minHeight: 52,
     paddingHorizontal: SPACING.lg,
