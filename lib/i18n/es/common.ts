@@ -87,7 +87,7 @@ export const common: typeof english = {
   positions: {
     GK: 'Portero',
     DF: 'Defensa',
-    MF: 'Centrocampista',
+    MF: 'Mediocampista',
     FW: 'Delantero',
   },
   results: {
@@ -114,7 +114,7 @@ export const common: typeof english = {
     possessionPercent: 'Posesión',
     expectedGoals: 'Goles esperados (xG)',
     shots: 'Remates',
-    shotsOnTarget: 'A puerta',
+    shotsOnTarget: 'Al arco',
     passes: 'Pases',
     passesCompleted: 'Pases completados',
     corners: 'Córners',
