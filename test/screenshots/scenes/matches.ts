@@ -1,6 +1,4 @@
-function goOffline({ page }) {
-  return page.context().setOffline(true);
-}
+import { goOffline, pressButton } from '../sceneSteps';
 
 async function scrollDown(page, distance) {
   await page.mouse.move(160, 400);
@@ -37,8 +35,7 @@ export const scenes = [
   {
     name: 'matches-stage-sheet',
     path: 'matches',
-    prepare: ({ page, t }) =>
-      page.getByRole('button', { name: t('matches.filter.stage'), exact: true }).click(),
+    prepare: (context) => pressButton(context, 'matches.filter.stage'),
   },
   {
     name: 'matches-no-results',
@@ -51,12 +48,18 @@ export const scenes = [
   {
     name: 'matches-no-follows',
     path: 'matches',
-    prepare: ({ page, t }) =>
-      page.getByRole('button', { name: t('matches.filter.following') }).click(),
+    prepare: (context) => pressButton(context, 'matches.filter.following'),
   },
   { name: 'matches-before-kickoff', path: 'matches', startTime: 'before-kickoff' },
   { name: 'matches-knockout', path: 'matches', startTime: 'knockout' },
   { name: 'matches-after-final', path: 'matches', startTime: 'after-final' },
+  {
+    name: 'matches-group-filter',
+    path: 'matches',
+    startTime: 'after-final',
+    prepare: ({ page, t }) =>
+      selectFilter(page, t('matches.filter.group'), t('common.group', { group: 'B' })),
+  },
   { name: 'match-live', path: 'match/M050' },
   { name: 'match-live-stats', path: 'match/M050?tab=stats' },
   { name: 'match-finished', path: 'match/M001' },

@@ -1,18 +1,8 @@
+import { goOffline, pressButton, restartApp, selectTab, stallFirestore } from '../sceneSteps';
+
 const BRACKET_PATH = 'standings?view=bracket';
 const PLAYERS_PATH = 'standings?view=players';
 const FOLLOWER_ID = 'test-premium';
-
-async function goOffline({ page }) {
-  // The browser preview downloads the flags that a phone has in its bundle.
-  await page.waitForFunction(
-    '[...document.images].every((image) => !image.offsetParent || image.complete)',
-  );
-  await page.context().setOffline(true);
-}
-
-function pressControl(role, translationKey) {
-  return ({ page, t }) => page.getByRole(role, { name: t(translationKey), exact: true }).click();
-}
 
 function typeQuery(query) {
   return ({ page }) => page.getByRole('searchbox').fill(query);
@@ -21,9 +11,9 @@ function typeQuery(query) {
 /** Restarts the signed-in app without stored follows while Firestore does not answer. */
 async function restartWithoutFollows({ page }) {
   await page.waitForFunction("localStorage['noventa.follows']");
-  await page.route(/google\.firestore/, () => {});
+  await stallFirestore({ page });
   await page.addInitScript("localStorage.removeItem('noventa.follows')");
-  await page.reload();
+  await restartApp({ page });
   await page.getByRole('heading').last().waitFor();
 }
 
@@ -33,7 +23,7 @@ export const scenes = [
   {
     name: 'standings-thirds',
     path: 'standings',
-    prepare: pressControl('button', 'standings.table.bestThirds'),
+    prepare: (context) => pressButton(context, 'standings.table.bestThirds'),
   },
   { name: 'standings-unplayed', path: 'standings', startTime: 'before-kickoff' },
   { name: 'standings-final', path: 'standings?group=L', startTime: 'after-final' },
@@ -43,50 +33,58 @@ export const scenes = [
   {
     name: 'bracket-undecided-semi-finals',
     path: BRACKET_PATH,
-    prepare: pressControl('button', 'common.shortStages.SF'),
+    prepare: (context) => pressButton(context, 'common.shortStages.SF'),
   },
   { name: 'bracket-live', path: BRACKET_PATH, startTime: 'knockout', userId: FOLLOWER_ID },
   {
     name: 'bracket-list',
     path: BRACKET_PATH,
     startTime: 'knockout',
-    prepare: pressControl('button', 'standings.bracket.showList'),
+    prepare: (context) => pressButton(context, 'standings.bracket.showList'),
   },
   { name: 'bracket-final', path: BRACKET_PATH, startTime: 'after-final', userId: FOLLOWER_ID },
   {
     name: 'bracket-final-first-round',
     path: BRACKET_PATH,
     startTime: 'after-final',
-    prepare: pressControl('button', 'common.shortStages.R32'),
+    prepare: (context) => pressButton(context, 'common.shortStages.R32'),
   },
   {
     name: 'bracket-final-whole',
     path: BRACKET_PATH,
     startTime: 'after-final',
     userId: FOLLOWER_ID,
-    prepare: pressControl('button', 'standings.bracket.showAll'),
+    prepare: (context) => pressButton(context, 'standings.bracket.showAll'),
   },
 
   { name: 'leaders-goals', path: PLAYERS_PATH },
   {
     name: 'leaders-cards',
     path: PLAYERS_PATH,
-    prepare: pressControl('button', 'standings.statistics.cards'),
+    prepare: (context) => pressButton(context, 'standings.statistics.cards'),
   },
   { name: 'leaders-empty', path: PLAYERS_PATH, startTime: 'before-kickoff' },
 
   { name: 'team-live', path: 'team/BRA', userId: FOLLOWER_ID },
   { name: 'team-scenarios', path: 'team/CZE' },
   { name: 'team-offline', path: 'team/BIH', prepare: goOffline },
-  { name: 'team-squad', path: 'team/GER', prepare: pressControl('tab', 'teams.tabs.squad') },
-  { name: 'team-stats', path: 'team/ESP', prepare: pressControl('tab', 'teams.tabs.stats') },
+  {
+    name: 'team-squad',
+    path: 'team/GER',
+    prepare: (context) => selectTab(context, 'teams.tabs.squad'),
+  },
+  {
+    name: 'team-stats',
+    path: 'team/ESP',
+    prepare: (context) => selectTab(context, 'teams.tabs.stats'),
+  },
   { name: 'team-not-found', path: 'team/XXX' },
   { name: 'team-unplayed', path: 'team/MEX', startTime: 'before-kickoff' },
   {
     name: 'team-stats-empty',
     path: 'team/MEX',
     startTime: 'before-kickoff',
-    prepare: pressControl('tab', 'teams.tabs.stats'),
+    prepare: (context) => selectTab(context, 'teams.tabs.stats'),
   },
   { name: 'team-eliminated', path: 'team/JPN', startTime: 'knockout' },
   { name: 'team-champion', path: 'team/ESP', startTime: 'after-final' },
