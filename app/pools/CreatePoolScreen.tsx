@@ -21,11 +21,11 @@ import { useServices } from '../../hooks/useServices';
 import { useAppSelector } from '../../hooks/useStore';
 import { createPool } from '../../lib/api/pools';
 import { playSuccessHaptic } from '../../lib/device/haptics';
-import { selectIsOnline } from '../../store/device';
 import { selectUserId } from '../../store/session';
 import type { StackScreenProps } from '../navigation/routes';
 import { PoolNameField } from './forms/PoolNameField';
 import { PredictOnceCard } from './forms/PredictOnceCard';
+import { useIsConnected } from './hooks/useIsConnected';
 import { GuestScreen } from './states/GuestState';
 import { PoolOfflineBanner } from './states/PoolConnectionBanner';
 
@@ -34,7 +34,7 @@ export function CreatePoolScreen({ navigation }: StackScreenProps<'CreatePool'>)
   const { firebase } = useServices();
   const { runAction, isBusy, errorCode } = useAsyncAction();
   const userId = useAppSelector(selectUserId);
-  const isOnline = useAppSelector(selectIsOnline);
+  const isConnected = useIsConnected();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(createPoolRequestSchema),
     defaultValues: { name: '' },
@@ -47,7 +47,7 @@ export function CreatePoolScreen({ navigation }: StackScreenProps<'CreatePool'>)
   }
 
   const submitForm = handleSubmit((request) => {
-    if (isOnline) void runAction(() => createAndOpenPool(request));
+    if (isConnected) void runAction(() => createAndOpenPool(request));
   });
 
   if (userId === null) return <GuestScreen title={t('pools.create.title')} />;
@@ -59,13 +59,13 @@ export function CreatePoolScreen({ navigation }: StackScreenProps<'CreatePool'>)
           label={t('pools.create.submit')}
           accent="pools"
           isBusy={isBusy}
-          isDisabled={!isOnline}
+          isDisabled={!isConnected}
           onPress={submitForm}
         />
       }
     >
       <ScrollContent>
-        {!isOnline && <PoolOfflineBanner />}
+        {!isConnected && <PoolOfflineBanner />}
         <PoolNameField control={control} autoFocus onSubmit={submitForm} />
         <ErrorBanner errorCode={errorCode} />
         <SectionHeader title={t('pools.create.visibility')} />

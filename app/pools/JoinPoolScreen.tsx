@@ -16,11 +16,11 @@ import { useSignInPrompt } from '../../hooks/useSignInPrompt';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { joinPool } from '../../lib/api/pools';
 import { playSuccessHaptic } from '../../lib/device/haptics';
-import { selectIsOnline } from '../../store/device';
 import { selectUserId, setPendingAction } from '../../store/session';
 import type { StackScreenProps } from '../navigation/routes';
 import { InviteCodeField } from './forms/InviteCodeField';
 import { PredictOnceCard } from './forms/PredictOnceCard';
+import { useIsConnected } from './hooks/useIsConnected';
 import { PoolOfflineBanner } from './states/PoolConnectionBanner';
 
 export function JoinPoolScreen({ navigation, route }: StackScreenProps<'JoinPool'>): ReactElement {
@@ -30,7 +30,7 @@ export function JoinPoolScreen({ navigation, route }: StackScreenProps<'JoinPool
   const promptSignIn = useSignInPrompt();
   const { runAction, isBusy, errorCode, clearError } = useAsyncAction();
   const isGuest = useAppSelector(selectUserId) === null;
-  const isOnline = useAppSelector(selectIsOnline);
+  const isConnected = useIsConnected();
   const linkText = route.params?.code ?? '';
   const linkedCode = parseInviteCode(linkText);
   const { control, handleSubmit } = useForm({
@@ -56,7 +56,7 @@ export function JoinPoolScreen({ navigation, route }: StackScreenProps<'JoinPool
   }
 
   const submitForm = handleSubmit(({ code }) => {
-    if (isOnline) void runAction(() => joinAndOpenPool(code));
+    if (isConnected) void runAction(() => joinAndOpenPool(code));
   });
 
   return (
@@ -67,13 +67,13 @@ export function JoinPoolScreen({ navigation, route }: StackScreenProps<'JoinPool
           label={t(isGuest ? 'pools.join.signIn' : 'pools.join.submit')}
           accent="pools"
           isBusy={isBusy}
-          isDisabled={!isOnline}
+          isDisabled={!isConnected}
           onPress={submitForm}
         />
       }
     >
       <ScrollContent>
-        {!isOnline && <PoolOfflineBanner />}
+        {!isConnected && <PoolOfflineBanner />}
         <InviteCodeField
           control={control}
           autoFocus={linkedCode === null}

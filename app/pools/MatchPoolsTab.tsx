@@ -11,10 +11,10 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { hasStartedOrBeenCancelled } from '../../domain/pools/predictionSchedule';
 import type { Match } from '../../domain/tournament/match';
 import { useAppSelector } from '../../hooks/useStore';
-import { selectIsOnline } from '../../store/device';
 import { selectAllPoolIds, selectFeaturedPoolId } from '../../store/pools';
 import { selectUserId } from '../../store/session';
 import { SuggestionNotice } from '../reports/SuggestionNotice';
+import { useIsConnected } from './hooks/useIsConnected';
 import { PredictionCard } from './predictions/PredictionCard';
 import { SaveFailureNotices } from './predictions/SaveFailureNotices';
 import { FriendPredictions } from './results/FriendPredictions';
@@ -45,12 +45,12 @@ function CreatePoolCard(): ReactElement {
 
 function UpcomingMatchContent({ match, userId }: MatchContentProps): ReactElement {
   const { t } = useTranslation();
-  const isOnline = useAppSelector(selectIsOnline);
+  const isConnected = useIsConnected();
   const poolIds = useAppSelector(selectAllPoolIds);
   const hasPrivatePool = useAppSelector(selectFeaturedPoolId) !== null;
   return (
     <>
-      {!isOnline && <PoolOfflineBanner />}
+      {!isConnected && <PoolOfflineBanner />}
       <SectionHeader title={t('predictions.match.own')} />
       <PredictionCard key={match.id} match={match} userId={userId} poolIds={poolIds} />
       <SuggestionNotice />

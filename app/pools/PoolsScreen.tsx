@@ -18,9 +18,9 @@ import { GLOBAL_POOL_ID } from '../../domain/pools/pool';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSignInPrompt } from '../../hooks/useSignInPrompt';
 import { useAppSelector } from '../../hooks/useStore';
-import { selectIsOnline } from '../../store/device';
 import { selectPendingAction, selectUserId } from '../../store/session';
 import { useGlobalRank } from './hooks/useGlobalRank';
+import { useIsConnected } from './hooks/useIsConnected';
 import { useMembership } from './hooks/useMembers';
 import { PoolList } from './PoolList';
 import { PredictionProgressCard } from './predictions/PredictionProgressCard';
@@ -33,14 +33,14 @@ import { PoolConnectionBanner } from './states/PoolConnectionBanner';
 function CreateAndJoinButtons({ onCreate }: { onCreate(): void }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isOnline = useAppSelector(selectIsOnline);
+  const isConnected = useIsConnected();
   return (
     <View style={styles.buttons}>
       <Button
         label={t('pools.list.create')}
         variant="secondary"
         icon="add"
-        isDisabled={!isOnline}
+        isDisabled={!isConnected}
         onPress={onCreate}
         style={styles.button}
       />
@@ -48,7 +48,7 @@ function CreateAndJoinButtons({ onCreate }: { onCreate(): void }): ReactElement 
         label={t('pools.list.join')}
         variant="secondary"
         icon="key-outline"
-        isDisabled={!isOnline}
+        isDisabled={!isConnected}
         onPress={() => navigation.navigate('JoinPool')}
         style={styles.button}
       />

@@ -1,4 +1,5 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectIsForeground, selectIsOnline } from '../../store/device';
@@ -11,6 +12,23 @@ import { useSaveFailureFormatter } from './predictions/useSaveFailureFormatter';
 
 const SAVE_DEBOUNCE_MS = 500;
 
+/**
+ * Requests the push permission at the next navigation. Right after a save, the system prompt would
+ * open under a finger that is still pressing the steppers, and a refusal is final.
+ */
+function useDeferredPermissionRequest(isEnabled: boolean): void {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  useEffect(() => {
+    if (!isEnabled) return undefined;
+    const removeListener = navigation.addListener('state', () => {
+      removeListener();
+      void dispatch(requestPushPermission());
+    });
+    return removeListener;
+  }, [dispatch, navigation, isEnabled]);
+}
+
 /** Saves prediction drafts and reports a failure, whichever screen is open by then. */
 export function usePoolsSync(): void {
   const dispatch = useAppDispatch();
@@ -19,7 +37,8 @@ export function usePoolsSync(): void {
   const matchesById = useAppSelector(selectMatchesById);
   const isOnline = useAppSelector(selectIsOnline);
   const isForeground = useAppSelector(selectIsForeground);
-  const hasRequestedPermissionRef = useRef(false);
+  const [hasSavedPrediction, setHasSavedPrediction] = useState(false);
+  useDeferredPermissionRequest(hasSavedPrediction);
 
   const saveAndReportDraft = useEffectEvent(async (matchId: string) => {
     const outcome = await dispatch(saveDraft(matchId));
@@ -27,10 +46,7 @@ export function usePoolsSync(): void {
     if (outcome === 'FAILED' && match) {
       dispatch(setToast({ kind: 'error', message: formatSaveFailure(match, Date.now()) }));
     }
-    if (outcome === 'SAVED' && !hasRequestedPermissionRef.current) {
-      hasRequestedPermissionRef.current = true;
-      await dispatch(requestPushPermission());
-    }
+    if (outcome === 'SAVED') setHasSavedPrediction(true);
   });
 
   useEffect(() => {

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { disableNetwork, enableNetwork } from 'firebase/firestore';
+import { AccessibilityInfo } from 'react-native';
 
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/time';
 import { advanceDeviceClock, setAppState } from '../support/device';
@@ -13,7 +14,6 @@ import {
 import { buildResult } from '../support/poolTriggers';
 import { restartApp, storeSlice } from '../support/renderApp';
 import { readFields, seedDocument, seedMatch, seedUser } from '../support/seed';
-import { createTestClient } from '../support/testClient';
 
 const ADD_HOME_GOAL = 'Add a goal for Mexico';
 const AI_CHIP = 'Use AI suggestion 1–0 for Mexico v South Africa';
@@ -48,7 +48,7 @@ function storeDraft(status, scoresByPool) {
   return storeSlice('predictionDrafts', { M001: { status, scoresByPool } });
 }
 
-/** Leaves writes unacknowledged while the device still reports a connection. */
+/** Makes Firestore unreachable while the device still reports a connection. */
 async function disconnectFirestore({ firestore }) {
   // The emulator keeps the listeners of a closed stream and fails later writes, so stop them first.
   setAppState('background');
@@ -98,30 +98,25 @@ describe('saving', () => {
     await waitFor(async () => expect(await readStoredScore('global')).toBe('1–0'));
   });
 
-  it('keeps an edit made during a slow save', async () => {
-    const { firebase } = await openPredict();
-    await findEnabledButton(ADD_HOME_GOAL);
-    await disconnectFirestore(firebase);
-    await pressButton(ADD_HOME_GOAL);
+  it('keeps an edit made while an earlier one is being saved', async () => {
+    await openPredict();
+    const button = await findEnabledButton(ADD_HOME_GOAL);
+    fireEvent.press(button);
     // Entering the background sends the draft without the debounce.
     setAppState('background');
     setAppState('active');
 
-    await pressButton(ADD_HOME_GOAL);
-    await enableNetwork(firebase.firestore);
+    fireEvent.press(button);
 
     await screen.findByText('Saved');
     expect(await readStoredScore('global')).toBe('2–0');
   });
 
-  it('saves an unacknowledged edit after a restart', async () => {
+  it('saves an unsent edit after a restart', async () => {
     const services = await openPredict();
-    await findEnabledButton(ADD_HOME_GOAL);
-    await disconnectFirestore(services.firebase);
-    await pressButton(ADD_HOME_GOAL);
-    setAppState('background');
+    fireEvent.press(await findEnabledButton(ADD_HOME_GOAL));
 
-    await restartApp({ ...services, firebase: await createTestClient(user.id) });
+    await restartApp(services);
 
     await waitFor(async () => expect(await readStoredScore('global')).toBe('1–0'));
   });
@@ -143,8 +138,18 @@ describe('saving', () => {
 
     await waitFor(async () => expect(await readStoredScore('global')).toBe('4–0'));
   });
+});
 
-  it('renders no other card again on a stepper press', async () => {
+describe('the steppers', () => {
+  it('announce the new score to a screen reader', async () => {
+    await openPredict();
+
+    await pressButton(ADD_HOME_GOAL);
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('You said 1–0');
+  });
+
+  it('render no other card again on a press', async () => {
     await openPredict({ matches: [{}, { id: 'M002', homeTeamId: 'KOR', awayTeamId: 'CZE' }] });
     await pressButton(ADD_HOME_GOAL);
     await screen.findByText('Saved');
@@ -156,13 +161,53 @@ describe('saving', () => {
     expect(screen.getByLabelText('South Korea: not predicted').props).toBe(previousProps);
   });
 
-  it('disables the steppers while offline', async () => {
+  it('are disabled while offline', async () => {
     const { networkMonitor } = await openPredict();
     await findEnabledButton(ADD_HOME_GOAL);
 
     await networkMonitor.setIsOnline(false);
 
     expect(screen.getByRole('button', { name: ADD_HOME_GOAL })).toBeDisabled();
+  });
+
+  it('are disabled while Firestore is unreachable', async () => {
+    const { firebase } = await openPredict();
+    const button = await findEnabledButton(ADD_HOME_GOAL);
+
+    await disconnectFirestore(firebase);
+
+    await waitFor(() => expect(button).toBeDisabled());
+  });
+
+  it('are enabled when Firestore is reachable again', async () => {
+    const { firebase } = await openPredict();
+    const button = await findEnabledButton(ADD_HOME_GOAL);
+    await disconnectFirestore(firebase);
+    await waitFor(() => expect(button).toBeDisabled());
+
+    await enableNetwork(firebase.firestore);
+
+    await waitFor(() => expect(button).toBeEnabled());
+  });
+});
+
+describe('the notification permission after a saved prediction', () => {
+  let pushGateway;
+
+  beforeEach(async () => {
+    ({ pushGateway } = await openPredict());
+    await pressButton(ADD_HOME_GOAL);
+    await screen.findByText('Saved');
+  });
+
+  it('is not requested while Predict is open', async () => {
+    expect(await pushGateway.getPermission()).toBe('undetermined');
+  });
+
+  it('is requested on leaving Predict', async () => {
+    await pressButton('Back');
+
+    await waitFor(async () => expect(await pushGateway.getPermission()).toBe('granted'));
   });
 });
 

@@ -60,7 +60,7 @@ export function PredictionCardHeader({ match, status }: PredictionCardHeaderProp
         {scheduleText}
       </AppText>
       {icon && <Icon name={icon} size={14} color={color} />}
-      <AppText aria-live="polite" variant={variant} color={color}>
+      <AppText variant={variant} color={color}>
         {t(`predictions.status.${status}`)}
       </AppText>
     </View>

@@ -50,7 +50,6 @@ export function ScoreStepper({
         />
         <AppText
           aria-label={`${team}: ${goals ?? t('predictions.stepper.unset')}`}
-          aria-live="polite"
           variant="score"
           color={goals === undefined ? 'textMuted' : 'textPrimary'}
           align="center"

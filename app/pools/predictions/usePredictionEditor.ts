@@ -1,3 +1,6 @@
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
+
 import { isMatchOpen } from '../../../domain/pools/prediction';
 import {
   findFirstScore,
@@ -6,12 +9,12 @@ import {
   type PredictionCoverage,
   type ScoresByPool,
 } from '../../../domain/pools/predictionEditing';
-import type { Match, Score } from '../../../domain/tournament/match';
+import { formatScore, type Match, type Score } from '../../../domain/tournament/match';
 import { useClockValue } from '../../../hooks/useClock';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { playSelectionHaptic } from '../../../lib/device/haptics';
-import { selectIsOnline } from '../../../store/device';
 import { editDraft, selectDraft, setDraftStatus } from '../../../store/predictionDrafts';
+import { useIsConnected } from '../hooks/useIsConnected';
 import { usePredictions } from '../hooks/usePredictions';
 
 /** A coverage value means that the server holds what is on screen. */
@@ -38,8 +41,9 @@ export function usePredictionEditor(
   userId: string,
   poolIds: readonly string[],
 ): PredictionEditor {
+  const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const isOnline = useAppSelector(selectIsOnline);
+  const isConnected = useIsConnected();
   const isOpen = useClockValue((now) => isMatchOpen(match, now));
   const latestDraft = useAppSelector((state) => selectDraft(state, match.id));
   const { data: predictions, errorCode, retry } = usePredictions([match], { userId });
@@ -51,7 +55,7 @@ export function usePredictionEditor(
 
   function getStatus(): PredictionStatus {
     if (draft?.status === 'FAILED') return 'FAILED';
-    if (draft) return isOnline ? 'SAVING' : 'QUEUED';
+    if (draft) return isConnected ? 'SAVING' : 'QUEUED';
     if (!isOpen) return 'LOCKED';
     if (!predictions) return errorCode === null ? 'LOADING' : 'UNAVAILABLE';
     return coverage;
@@ -63,10 +67,13 @@ export function usePredictionEditor(
     status: getStatus(),
     hasConflict: coverage === 'CONFLICTING',
     // An edit made before the stored predictions have loaded could overwrite them unseen.
-    isEditable: isOpen && predictions !== undefined && errorCode === null,
-    canRetryLoad: isOnline && errorCode !== null,
+    isEditable: isOpen && isConnected && predictions !== undefined && errorCode === null,
+    canRetryLoad: isConnected && errorCode !== null,
     setScore(score) {
       playSelectionHaptic();
+      AccessibilityInfo.announceForAccessibility(
+        t('predictions.ownScore', { score: formatScore(score) }),
+      );
       dispatch(editDraft({ matchId: match.id, poolIds, score }));
     },
     retryLoad: retry,

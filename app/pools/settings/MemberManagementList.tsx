@@ -10,9 +10,8 @@ import { SectionHeader } from '../../../components/SectionHeader';
 import type { Pool } from '../../../domain/pools/pool';
 import type { RankedMember } from '../../../domain/pools/ranking';
 import { useServices } from '../../../hooks/useServices';
-import { useAppSelector } from '../../../hooks/useStore';
 import { removeMember } from '../../../lib/api/pools';
-import { selectIsOnline } from '../../../store/device';
+import { useIsConnected } from '../hooks/useIsConnected';
 
 interface MemberManagementListProps {
   pool: Pool;
@@ -27,7 +26,7 @@ export function MemberManagementList({
 }: MemberManagementListProps): ReactElement {
   const { t } = useTranslation();
   const { firebase } = useServices();
-  const isOnline = useAppSelector(selectIsOnline);
+  const isConnected = useIsConnected();
   const [memberToRemove, setMemberToRemove] = useState<RankedMember | null>(null);
 
   function renderMember(member: RankedMember): ReactElement {
@@ -46,7 +45,7 @@ export function MemberManagementList({
               icon="person-remove-outline"
               color="error"
               label={t('pools.remove.action', { name: member.displayName })}
-              isDisabled={!isOnline}
+              isDisabled={!isConnected}
               onPress={() => setMemberToRemove(member)}
             />
           )

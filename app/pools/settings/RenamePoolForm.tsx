@@ -11,18 +11,17 @@ import type { Pool } from '../../../domain/pools/pool';
 import { createPoolRequestSchema } from '../../../domain/pools/requests';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useServices } from '../../../hooks/useServices';
-import { useAppSelector } from '../../../hooks/useStore';
 import { useToast } from '../../../hooks/useToast';
 import { renamePool } from '../../../lib/api/pools';
-import { selectIsOnline } from '../../../store/device';
 import { PoolNameField } from '../forms/PoolNameField';
+import { useIsConnected } from '../hooks/useIsConnected';
 
 export function RenamePoolForm({ pool }: { pool: Pool }): ReactElement {
   const { t } = useTranslation();
   const { firebase } = useServices();
   const { showSuccess } = useToast();
   const { runAction, isBusy, errorCode } = useAsyncAction();
-  const isOnline = useAppSelector(selectIsOnline);
+  const isConnected = useIsConnected();
   const { control, handleSubmit, reset, formState } = useForm({
     resolver: zodResolver(createPoolRequestSchema),
     defaultValues: { name: pool.name },
@@ -36,7 +35,7 @@ export function RenamePoolForm({ pool }: { pool: Pool }): ReactElement {
   }
 
   const submitForm = handleSubmit(({ name }) => {
-    if (isOnline && formState.isDirty) void runAction(() => saveName(name));
+    if (isConnected && formState.isDirty) void runAction(() => saveName(name));
   });
 
   return (
@@ -47,7 +46,7 @@ export function RenamePoolForm({ pool }: { pool: Pool }): ReactElement {
         <Button
           label={t('pools.settings.rename')}
           isBusy={isBusy}
-          isDisabled={!isOnline}
+          isDisabled={!isConnected}
           onPress={submitForm}
         />
       )}

@@ -5,8 +5,7 @@ import { AppText } from '../../../components/AppText';
 import { Icon, type IconName } from '../../../components/Icon';
 import { SpringPressable } from '../../../components/SpringPressable';
 import { SPACING, type ColorName } from '../../../constants/theme';
-import { useAppSelector } from '../../../hooks/useStore';
-import { selectIsOnline } from '../../../store/device';
+import { useIsConnected } from '../hooks/useIsConnected';
 
 interface SheetActionRowProps {
   icon: IconName;
@@ -22,13 +21,13 @@ export function SheetActionRow({
   color,
   renderSheet,
 }: SheetActionRowProps): ReactElement {
-  const isOnline = useAppSelector(selectIsOnline);
+  const isConnected = useIsConnected();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>
       <SpringPressable
         aria-label={label}
-        disabled={!isOnline}
+        disabled={!isConnected}
         onPress={() => setIsSheetOpen(true)}
         style={styles.row}
       >
