@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { FieldMessage } from '../../components/FieldMessage';
 import { ACCENT_FILLS, RADIUS, SPACING } from '../../constants/theme';
 import { SIGN_IN_CODE_LENGTH } from '../../domain/accounts/emailSignIn';
 import { useControlColor } from '../../hooks/useControlColor';
@@ -26,8 +27,11 @@ export function CodeField({ code, errorMessage, onChange }: CodeFieldProps): Rea
 
   // `maxLength` would cut a pasted "123 456" before its space is removed.
   function changeText(text: string): void {
-    const digits = text.replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH);
-    if (digits !== code) onChange(digits);
+    const digits = text.replace(/\D/g, '');
+    // Digits that do not fit start a new code, so that a wrong one can be typed or pasted over.
+    const startIndex = digits.length > SIGN_IN_CODE_LENGTH ? code.length : 0;
+    const newCode = digits.slice(startIndex, startIndex + SIGN_IN_CODE_LENGTH);
+    if (newCode !== code) onChange(newCode);
   }
 
   function getBorderColor(index: number): string {
@@ -65,21 +69,7 @@ export function CodeField({ code, errorMessage, onChange }: CodeFieldProps): Rea
           style={[StyleSheet.absoluteFill, styles.input]}
         />
       </View>
-      {errorMessage ? (
-        <AppText
-          role="alert"
-          aria-live="polite"
-          variant="label"
-          color="error"
-          style={styles.caption}
-        >
-          {errorMessage}
-        </AppText>
-      ) : (
-        <AppText variant="footnote" color="textMuted" style={styles.caption}>
-          {t('accounts.code.hint')}
-        </AppText>
-      )}
+      <FieldMessage hint={t('accounts.code.hint')} errorMessage={errorMessage} />
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Keyboard, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { EmptyState } from '../../components/EmptyState';
@@ -65,6 +65,9 @@ export function EmailSignInScreen({
   }, [dispatch, navigation, runAction, token, canVerifyLink]);
 
   function sendEmail(email: string): Promise<void> {
+    // The next step mounts its own KeyboardAvoidingView, and Android reports only a keyboard that
+    // opens, not one that stays open.
+    Keyboard.dismiss();
     clearError();
     return dispatch(sendSignInEmail(email));
   }

@@ -180,6 +180,23 @@ describe('Email Sign In', () => {
     expect(screen.getByRole('button', { name: 'Send a new email' })).toBeEnabled();
   });
 
+  it.each([
+    ['', '482 913', '482913'],
+    ['111111', '4', '4'],
+    ['111111', '482913', '482913'],
+    ['11', '482913', '482913'],
+  ])('turns the code %j followed by %j into %j', async (code, addedText, expectedCode) => {
+    await storeEmailRequest(MINUTE_MS);
+    await renderApp({ path: 'sign-in', isOnline: false });
+    await screen.findByText('Signing in needs a connection');
+    const field = screen.getByLabelText('6-digit code');
+    fireEvent.changeText(field, code);
+
+    fireEvent.changeText(field, code + addedText);
+
+    expect(field).toHaveDisplayValue(expectedCode);
+  });
+
   it('returns to the typed address for a correction', async () => {
     await storeEmailRequest(MINUTE_MS);
     await renderApp({ path: 'sign-in' });
