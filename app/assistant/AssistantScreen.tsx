@@ -41,6 +41,7 @@ export function AssistantScreen(screenProps: TabScreenProps<'Assistant'>): React
     (state) => selectChatMessages(state).length > 0 || selectPendingQuestion(state) !== null,
   );
   const [draftText, setDraftText] = useState('');
+  const [draftKey, setDraftKey] = useState(0);
   const [streamedText, setStreamedText] = useState('');
   const [questionAwaitingConsent, setQuestionAwaitingConsent] = useState<Question | null>(null);
   const history = useAssistantSync();
@@ -48,8 +49,15 @@ export function AssistantScreen(screenProps: TabScreenProps<'Assistant'>): React
   const allSuggestions = useSuggestions(attachedMatch);
   const suggestions = isOnline && !isAnswering && !isLimitReached ? allSuggestions : [];
 
+  // iOS applies a pending autocorrection when the keyboard closes, which would put the sent text
+  // back. A new key replaces the native input, so that its late change event is dropped.
+  function clearDraft(): void {
+    setDraftText('');
+    setDraftKey((key) => key + 1);
+  }
+
   function streamAnswer(question: Question): void {
-    if (question.text === draftText.trim()) setDraftText('');
+    if (question.text === draftText.trim()) clearDraft();
     setStreamedText('');
     detachMatch();
     void dispatch(
@@ -95,6 +103,7 @@ export function AssistantScreen(screenProps: TabScreenProps<'Assistant'>): React
       {hasConversation && <SuggestionChips suggestions={suggestions} onSelect={submitQuestion} />}
       {attachedMatch && <AttachedMatchChip match={attachedMatch} onRemove={detachMatch} />}
       <QuestionInput
+        inputKey={draftKey}
         text={draftText}
         onChangeText={setDraftText}
         onSubmit={() =>

@@ -80,5 +80,4 @@ export function Conversation({ streamedText, onRetry }: ConversationProps): Reac
 const styles = StyleSheet.create({
   content: { justifyContent: 'flex-end', paddingBottom: 0 },
   pending: { gap: SPACING.md },
-  clearAction: { alignItems: 'center', paddingVertical: SPACING.xs },
 });

@@ -18,12 +18,19 @@ const VERTICAL_PADDING = (CONTROL_HEIGHT - LINE_HEIGHT) / 2;
 const MAX_VISIBLE_LINE_COUNT = 4;
 
 interface QuestionInputProps {
+  /** A change replaces the native input. */
+  inputKey: number;
   text: string;
   onChangeText(text: string): void;
   onSubmit(): void;
 }
 
-export function QuestionInput({ text, onChangeText, onSubmit }: QuestionInputProps): ReactElement {
+export function QuestionInput({
+  inputKey,
+  text,
+  onChangeText,
+  onSubmit,
+}: QuestionInputProps): ReactElement {
   const { t } = useTranslation();
   const { colors, scheme } = useTheme();
   const { fontScale } = useWindowDimensions();
@@ -39,6 +46,7 @@ export function QuestionInput({ text, onChangeText, onSubmit }: QuestionInputPro
         style={[styles.field, { backgroundColor: colors.surface }, !isOnline && styles.disabled]}
       >
         <TextInput
+          key={inputKey}
           aria-label={t('assistant.input.label')}
           aria-disabled={!isOnline}
           placeholder={t('assistant.input.placeholder')}

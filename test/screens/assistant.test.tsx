@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { seedChatMessage } from '../support/assistantDocuments';
 import { storeConsent, submitQuestion } from '../support/assistantScreens';
 import { FakeAssistantServer } from '../support/FakeAssistantServer';
+import { pressButton } from '../support/poolScreens';
 import { renderApp, restartApp } from '../support/renderApp';
 import { seedUser } from '../support/seed';
 import { createTestClient } from '../support/testClient';
@@ -20,10 +21,6 @@ async function renderAssistant({ hasConsented = true, ...options } = {}) {
   if (hasConsented) await storeConsent();
   const firebase = server.connectClient(await createTestClient(options.user?.id));
   return renderApp({ path: 'assistant', services: { firebase }, ...options });
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function askQuestion(text = 'Who won?') {
@@ -61,6 +58,16 @@ describe('answers', () => {
     await submitQuestion('Who won?');
 
     expect(await screen.findByText('Spain w')).toBeOnTheScreen();
+  });
+
+  it('ignores an autocorrection that arrives after the question was sent', async () => {
+    await renderAssistant();
+    const input = screen.getByLabelText('Your question');
+    await askQuestion('Who wno');
+
+    fireEvent.changeText(input, 'Who won');
+
+    expect(screen.getByLabelText('Your question')).toHaveDisplayValue('');
   });
 
   it('lowers the counter', async () => {
