@@ -62,7 +62,8 @@ export function OfferView({ onActivated }: { onActivated(): void }): ReactElemen
   const [selectedPlanId, setSelectedPlanId] = useState<string | null>(null);
 
   const { unverifiedPurchase } = flow;
-  if (isSignedIn && unverifiedPurchase) {
+  // The return from Android's purchase dialog reloads the offer before the verification ends.
+  if (isSignedIn && unverifiedPurchase && flow.runningStep !== 'purchase') {
     const footer = (
       <>
         <ErrorBanner errorCode={flow.errorCode} />

@@ -8,7 +8,6 @@ import { Divider } from '../../components/Divider';
 import { IconButton } from '../../components/IconButton';
 import { MarkdownText } from '../../components/MarkdownText';
 import { SPACING } from '../../constants/theme';
-import { MAX_REPORTED_TEXT_LENGTH } from '../../domain/moderation/abuseReport';
 import type { AiReport } from '../../domain/reports/aiReport';
 import { useFormatters } from '../../hooks/useFormatters';
 import { ReportCard } from './ReportCard';
@@ -41,11 +40,7 @@ export function ReportText({ report }: { report: AiReport }): ReactElement {
       </View>
       {isSheetOpen && (
         <AbuseReportSheet
-          subject={{
-            kind: 'AI_REPORT',
-            targetId: id,
-            text: text.slice(0, MAX_REPORTED_TEXT_LENGTH),
-          }}
+          subject={{ kind: 'AI_REPORT', targetId: id, text }}
           onClose={() => setIsSheetOpen(false)}
         />
       )}

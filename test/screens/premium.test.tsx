@@ -4,8 +4,9 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FakeAdSource } from '../../dev/app/FakeAdSource';
 import { setFakeBillingScenario } from '../../dev/app/FakeBilling';
 import { DomainError } from '../../domain/errors';
-import { SECOND_MS } from '../../domain/time';
+import { MINUTE_MS } from '../../domain/time';
 import { unavailableBilling } from '../../lib/services/unavailableBilling';
+import { advanceDeviceClock } from '../support/device';
 import { pressButton } from '../support/poolScreens';
 import { renderApp, restartApp } from '../support/renderApp';
 import { seedUser } from '../support/seed';
@@ -193,9 +194,10 @@ describe('AdSlot', () => {
   });
 
   it('returns without a restart when Premium expires', async () => {
-    const user = await seedUser({ isPremium: true, premiumUntil: Date.now() + 3 * SECOND_MS });
-
+    const user = await seedUser({ isPremium: true, premiumUntil: Date.now() + 5 * MINUTE_MS });
     await renderApp({ user });
+
+    advanceDeviceClock(5 * MINUTE_MS);
 
     expect(await screen.findByLabelText(AD_LABEL)).toBeOnTheScreen();
   });
