@@ -8,6 +8,7 @@ import { Card } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
 import { SPACING } from '../../constants/theme';
 import type { ErrorCode } from '../../domain/errors';
+import { useErrorAnnouncement } from '../../hooks/useErrorAnnouncement';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectRemainingQuestionCount } from '../../store/assistant';
 import { selectIsOnline } from '../../store/device';
@@ -23,6 +24,9 @@ function Failure({ errorCode, onRetry }: FailureProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useAppSelector(selectIsOnline);
   const hasQuestionsLeft = useAppSelector(selectRemainingQuestionCount) !== 0;
+  const message = t(`errors.${errorCode}`);
+  useErrorAnnouncement(message);
+
   const retryButton = (
     <Button
       label={t('common.retry')}
@@ -48,7 +52,7 @@ function Failure({ errorCode, onRetry }: FailureProps): ReactElement {
     <Card>
       <View accessible role="alert" aria-live="polite" style={styles.failure}>
         <IconTile icon="alert-circle" accent="error" size={40} />
-        <AppText style={styles.failureText}>{t(`errors.${errorCode}`)}</AppText>
+        <AppText style={styles.failureText}>{message}</AppText>
       </View>
       {retryButton}
     </Card>

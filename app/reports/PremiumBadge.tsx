@@ -11,11 +11,11 @@ export function PremiumBadge(): ReactElement {
   const { t } = useTranslation();
   const isNarrow = useIsNarrowLayout();
   return (
-    <View accessible aria-label={t('reports.premium')} style={styles.badge}>
+    <View accessible aria-label={t('premium.title')} style={styles.badge}>
       <Icon name="diamond" size={16} color="pools" />
       {!isNarrow && (
         <AppText variant="label" color="pools">
-          {t('reports.premium')}
+          {t('premium.title')}
         </AppText>
       )}
     </View>

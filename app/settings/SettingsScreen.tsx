@@ -48,7 +48,7 @@ function AccountRow(): ReactElement {
 
 export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>): ReactElement {
   const { t } = useTranslation();
-  const planLabel = t(useIsPremium() ? 'settings.activePlan' : 'settings.freePlan');
+  const planLabel = t(useIsPremium() ? 'premium.status.active' : 'premium.status.free');
 
   return (
     <Screen header={<Header title={t('settings.title')} />}>
@@ -58,8 +58,8 @@ export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>): Re
         </ListCard>
         <ListCard>
           <ListRow
-            title={t('settings.premium')}
-            accessibilityLabel={`${t('settings.premium')}, ${planLabel}`}
+            title={t('premium.title')}
+            accessibilityLabel={`${t('premium.title')}, ${planLabel}`}
             leading={<Icon name="diamond-outline" color="textSecondary" />}
             trailing={
               <AppText variant="label" color="textMuted">

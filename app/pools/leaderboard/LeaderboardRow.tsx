@@ -35,6 +35,7 @@ function formatRankChange(rankChange: number, t: TFunction): string | null {
 function LivePredictionsLine({ predictions }: { predictions: ScoredPrediction[] }): ReactElement {
   const { t } = useTranslation();
   const hasPrediction = predictions.some(({ score }) => score !== null);
+  // The spans repeat adjustsFontSizeToFit, so that AppText gives them no fixed line height on iOS.
   return (
     <AppText variant="caption" color="textMuted" numberOfLines={1} adjustsFontSizeToFit>
       {!hasPrediction && t('predictions.noPrediction')}
@@ -44,6 +45,7 @@ function LivePredictionsLine({ predictions }: { predictions: ScoredPrediction[] 
             key={prediction.matchId}
             variant="caption"
             color={prediction.points > 0 ? 'live' : 'textMuted'}
+            adjustsFontSizeToFit
           >
             {index > 0 && ' · '}
             {formatLivePrediction(prediction)}

@@ -3,7 +3,6 @@ export const reports = {
     PREMATCH: 'Pre-match analysis',
     SUMMARY: 'Summary',
   },
-  premium: 'Premium',
   disclaimer: 'For fun, not advice',
   suggestion: {
     title: 'AI suggestion',

@@ -1,9 +1,6 @@
 export const settings = {
   title: 'Settings',
   guestSubtitle: 'Follow teams and play in pools',
-  premium: 'Premium',
-  freePlan: 'Free plan',
-  activePlan: 'Active',
   favourites: 'Favourites',
   theme: 'Theme',
   themes: {

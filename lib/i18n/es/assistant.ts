@@ -20,8 +20,8 @@ export const assistant: typeof english = {
   },
   answer: {
     loading: 'Consultando los datos…',
-    forecastNotice: 'Los pronósticos son por diversión, no un consejo',
-    report: 'Denunciar esta respuesta',
+    forecastNotice: 'Las previsiones son por diversión, no un consejo',
+    report: 'Reportar esta respuesta',
     sources: {
       MATCH: 'Según los datos del partido',
       POOLS: 'Según tus quinielas',
@@ -51,7 +51,7 @@ export const assistant: typeof english = {
     privateTitle: 'Tu correo nunca se envía',
     privateMessage: 'No incluyas datos personales en tus preguntas.',
     mistakesTitle: 'Las respuestas pueden tener errores',
-    mistakesMessage: 'Toca la bandera de una respuesta para denunciarla.',
+    mistakesMessage: 'Toca la bandera de una respuesta para reportarla.',
     agree: 'Aceptar y preguntar',
     privacy: 'Política de privacidad',
   },

@@ -7,7 +7,7 @@ export const moderation: typeof english = {
     AI_ANSWER: '¿Reportar esta respuesta?',
     AI_REPORT: '¿Reportar este texto?',
   },
-  message: 'Avísanos si es ofensivo, dañino o engañoso. Otros hinchas no ven tu reporte.',
+  message: 'Avísanos si es ofensivo, dañino o engañoso. Otros aficionados no ven tu reporte.',
   submit: 'Enviar reporte',
   submitted: 'Gracias. Enviamos tu reporte.',
 };

@@ -104,13 +104,13 @@ export const pools: typeof english = {
   global: {
     title: 'Clasificación global',
     poolName: 'Global',
-    tagline: 'Compite con hinchas de todo el mundo',
+    tagline: 'Compite con todo el mundo',
     ownRank: 'Vas {{rank}} de {{total, number}}',
     description: 'Los {{size}} mejores, al día tras cada partido',
   },
   member: {
     report: 'Reportar este nombre',
-    hiddenPredictions: 'Los pronósticos de otros hinchas solo se ven en quinielas privadas.',
+    hiddenPredictions: 'Los pronósticos de otros aficionados solo se ven en quinielas privadas.',
   },
   settings: {
     title: 'Ajustes de la quiniela',

@@ -5,7 +5,6 @@ export const reports: typeof english = {
     PREMATCH: 'Análisis previo',
     SUMMARY: 'Resumen',
   },
-  premium: 'Premium',
   disclaimer: 'Por diversión, no es un consejo',
   suggestion: {
     title: 'Sugerencia de IA',
@@ -17,9 +16,9 @@ export const reports: typeof english = {
     points_other: 'Sumó {{count}} puntos',
   },
   forecast: {
-    title: 'Pronóstico',
+    title: 'Previsión',
     period: '90 minutos',
-    pastTitle: 'Pronóstico previo',
+    pastTitle: 'Previsión inicial',
   },
   text: {
     titles: {
@@ -28,7 +27,7 @@ export const reports: typeof english = {
     },
     author: 'Escrito por IA',
     source: 'Con datos del torneo. La IA puede equivocarse.',
-    report: 'Denunciar este texto',
+    report: 'Reportar este texto',
     generating: 'Escribiendo tu resumen…',
   },
   figures: {

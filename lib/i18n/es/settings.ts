@@ -3,9 +3,6 @@ import type { settings as english } from '../en/settings';
 export const settings: typeof english = {
   title: 'Ajustes',
   guestSubtitle: 'Sigue selecciones y juega quinielas',
-  premium: 'Premium',
-  freePlan: 'Plan gratuito',
-  activePlan: 'Activo',
   favourites: 'Favoritos',
   theme: 'Tema',
   themes: {

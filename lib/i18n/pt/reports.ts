@@ -5,7 +5,6 @@ export const reports: typeof english = {
     PREMATCH: 'Análise pré-jogo',
     SUMMARY: 'Resumo',
   },
-  premium: 'Premium',
   disclaimer: 'Por diversão, não é conselho',
   suggestion: {
     title: 'Sugestão da IA',

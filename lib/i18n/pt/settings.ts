@@ -3,9 +3,6 @@ import type { settings as english } from '../en/settings';
 export const settings: typeof english = {
   title: 'Configurações',
   guestSubtitle: 'Siga seleções e jogue em bolões',
-  premium: 'Premium',
-  freePlan: 'Plano grátis',
-  activePlan: 'Ativo',
   favourites: 'Favoritos',
   theme: 'Tema',
   themes: {
