@@ -23,7 +23,10 @@ export interface ModelRequest {
 }
 
 export interface AssistantModel {
-  /** Yields the output in chunks. Throws when the model refuses, fails or does not finish. */
+  /**
+   * Yields the output in chunks. An empty chunk means that the model is running, and so costs
+   * tokens, but has no text yet. Throws when the model refuses, fails or does not finish.
+   */
   streamText(request: ModelRequest, signal: AbortSignal): AsyncIterable<string>;
 }
 

@@ -53,10 +53,11 @@ export async function askAssistant(
     reserveQuestion({ userId, clientAddress, deviceId: request.deviceId }, dailyBudget),
     Promise.allSettled([pendingSnapshot]),
   ]);
-  let hasModelOutput = false;
+  let hasModelStarted = false;
 
   function sendChunk(chunk: string): void {
-    hasModelOutput = true;
+    hasModelStarted = true;
+    if (chunk === '') return;
     response?.sendChunk(chunk).catch(() => logger.debug('The client disconnected during a chunk'));
   }
 
@@ -71,7 +72,7 @@ export async function askAssistant(
     // Only the message is logged: the model client's error object holds the whole prompt.
     const reason = String(error instanceof Error ? (error.cause ?? error) : error);
     logger.warn('askAssistant failed, and the question is refunded', { reason });
-    await refundQuestion(reservation, { hasModelOutput });
+    await refundQuestion(reservation, { hasModelStarted });
     throw error;
   }
 }

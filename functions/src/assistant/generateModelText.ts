@@ -31,8 +31,10 @@ export async function generateModelText(
   try {
     let text = '';
     for await (const chunk of model.streamText(request, controller.signal)) {
-      clearTimeout(chunkTimeoutId);
-      chunkTimeoutId = startTimeout(CHUNK_TIMEOUT_MS);
+      if (chunk !== '') {
+        clearTimeout(chunkTimeoutId);
+        chunkTimeoutId = startTimeout(CHUNK_TIMEOUT_MS);
+      }
       text += chunk;
       onChunk?.(chunk);
     }

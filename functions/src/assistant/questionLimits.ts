@@ -88,8 +88,9 @@ export async function reserveQuestion(caller: Caller, dailyBudget: number): Prom
     userId === null ? DAILY_MODEL_CALLS_PER_ADDRESS : DAILY_MODEL_CALLS_PER_USER;
 
   return getFirestore().runTransaction(async (transaction) => {
-    const [profile, usage, modelCalls, budget] = await Promise.all([
-      userId === null ? null : requireProfile(userId, transaction),
+    // The profile is read first, so that no read is in flight when its rejection rolls back.
+    const profile = userId === null ? null : await requireProfile(userId, transaction);
+    const [usage, modelCalls, budget] = await Promise.all([
       transaction.get(counters.questions),
       transaction.get(counters.modelCalls),
       // Locking the budget would serialize all users. Without the lock, only simultaneous
@@ -122,12 +123,12 @@ export async function reserveQuestion(caller: Caller, dailyBudget: number): Prom
   });
 }
 
-/** Returns the question to the caller. Once the model has produced output, its cost stays counted. */
+/** Returns the question to the caller. Once the model has started, its cost stays counted. */
 export async function refundQuestion(
   { counters }: Reservation,
-  { hasModelOutput }: { hasModelOutput: boolean },
+  { hasModelStarted }: { hasModelStarted: boolean },
 ): Promise<void> {
-  const references = hasModelOutput
+  const references = hasModelStarted
     ? [counters.questions]
     : [counters.questions, counters.modelCalls];
   const decrement = { count: FieldValue.increment(-1) };
@@ -135,6 +136,6 @@ export async function refundQuestion(
     // The caller's counters no longer exist if the account was deleted in the meantime.
     const snapshots = await transaction.getAll(...references);
     for (const { exists, ref } of snapshots) if (exists) transaction.update(ref, decrement);
-    if (!hasModelOutput) transaction.set(counters.budget, decrement, { merge: true });
+    if (!hasModelStarted) transaction.set(counters.budget, decrement, { merge: true });
   });
 }

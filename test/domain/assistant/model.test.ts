@@ -58,7 +58,25 @@ describe('OpenAiCompatibleModel', () => {
 
     await generateModelText(model, request, (chunk) => chunks.push(chunk));
 
-    expect(chunks).toEqual(['Carlo ', 'Ancelotti']);
+    expect(chunks).toEqual(['', 'Carlo ', 'Ancelotti']);
+  });
+
+  it('reports the start of a filtered response that has no text', async () => {
+    server.handlers = [createCompletionHandler([], 'content_filter')];
+    const onChunk = jest.fn();
+
+    await expect(generateModelText(model, request, onChunk)).rejects.toThrow();
+
+    expect(onChunk.mock.calls).toEqual([['']]);
+  });
+
+  it('reports no start for an error status', async () => {
+    server.handlers = [(response) => response.writeHead(503).end()];
+    const onChunk = jest.fn();
+
+    await expect(generateModelText(model, request, onChunk)).rejects.toThrow();
+
+    expect(onChunk).not.toHaveBeenCalled();
   });
 
   it('calls the configured server', async () => {
@@ -162,7 +180,9 @@ describe('OpenAiCompatibleModel', () => {
       },
     ];
 
-    const result = generateModelText(model, request, () => openResponse[method]());
+    const result = generateModelText(model, request, (chunk) => {
+      if (chunk === 'Carlo') openResponse[method]();
+    });
 
     await expect(result).rejects.toMatchObject({ code: 'ASSISTANT_FAILED' });
   });
@@ -181,7 +201,9 @@ describe('OpenAiCompatibleModel', () => {
     jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
     server.handlers = [(response) => writeDelta(response, { content: 'Carlo' })];
 
-    const result = generateModelText(model, request, () => jest.advanceTimersByTime(20_000));
+    const result = generateModelText(model, request, (chunk) => {
+      if (chunk === 'Carlo') jest.advanceTimersByTime(20_000);
+    });
 
     await expect(result).rejects.toMatchObject({
       code: 'ASSISTANT_FAILED',

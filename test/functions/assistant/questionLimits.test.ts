@@ -109,12 +109,13 @@ describe('cost limits', () => {
 
 describe('a failed model call', () => {
   const failure = { details: { code: 'ASSISTANT_FAILED' } };
-  const refusingModel = {
-    async *streamText() {
-      yield 'I cannot';
+
+  function failModelAfterChunk(chunk) {
+    model.streamText = async function* () {
+      yield chunk;
       throw new Error('finishReason is content-filter');
-    },
-  };
+    };
+  }
 
   it('consumes nothing when the model is down', async () => {
     model.error = new Error('connect ECONNREFUSED');
@@ -127,15 +128,15 @@ describe('a failed model call', () => {
   });
 
   it('costs no question after partial output', async () => {
-    functions = createAssistantFunctions(buildAssistantServices(refusingModel));
+    failModelAfterChunk('I cannot');
 
     await expect(askQuestion()).rejects.toMatchObject(failure);
 
     expect(await readRemainingCount()).toBe(10);
   });
 
-  it('counts against the budget after partial output', async () => {
-    functions = createAssistantFunctions(buildAssistantServices(refusingModel));
+  it('counts against the budget after a refusal without text', async () => {
+    failModelAfterChunk('');
 
     await expect(askQuestion()).rejects.toMatchObject(failure);
 

@@ -45,6 +45,7 @@ export class OpenAiCompatibleModel implements AssistantModel {
     let finishReason = 'missing';
     for await (const part of fullStream) {
       if (part.type === 'error') throw part.error;
+      if (part.type === 'start-step') yield '';
       if (part.type === 'text-delta') yield part.text;
       // Separates any text before a tool call from the text after it.
       if (part.type === 'tool-call') yield '\n';
