@@ -43,8 +43,9 @@ export function createPlayStoreVerifier(settings: PlayStoreSettings): ReceiptVer
       const response = await sendStoreRequest({ url, method: 'GET', getBearerToken });
       const subscription = await parseStoreResponse(response, subscriptionSchema);
       const lineItem = subscription.lineItems.find((item) => productIds.includes(item.productId));
-      if (!lineItem)
+      if (!lineItem) {
         throw new DomainError('RECEIPT_INVALID', 'The receipt has no Premium productId');
+      }
 
       const { productId, expiryTime } = lineItem;
       const isEntitled = ENTITLED_STATES.includes(subscription.subscriptionState);

@@ -66,6 +66,12 @@ export async function recheckReceipts(receiptVerifier: ReceiptVerifier): Promise
     .get();
   const dueReceipts = parseDocuments(snapshot, storedReceiptSchema);
   for (const receipts of chunk(dueReceipts, CONCURRENT_REQUEST_COUNT)) {
-    await Promise.all(receipts.map((receipt) => recheckReceipt(receiptVerifier, receipt)));
+    const results = await Promise.allSettled(
+      receipts.map((receipt) => recheckReceipt(receiptVerifier, receipt)),
+    );
+    // A failed receipt stays first in the query, so it must not stop the ones after it.
+    for (const result of results) {
+      if (result.status === 'rejected') logger.error('Failed to save a recheck', result.reason);
+    }
   }
 }

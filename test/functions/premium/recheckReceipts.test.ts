@@ -77,6 +77,21 @@ it('keeps Premium while the store is down', async () => {
   expect(await readPremiumFields('ana')).toEqual({ isPremium: true, premiumUntil: ACTIVE_UNTIL });
 });
 
+it("renews other receipts when one user's profile is invalid", async () => {
+  jest.spyOn(logger, 'error').mockImplementation(() => {});
+  const activeUntil = ACTIVE_UNTIL + 30 * DAY_MS;
+  fetchSubscription.mockResolvedValue(
+    buildStoreSubscription({ originalReceipt: 'original-2', activeUntil }),
+  );
+  await seedUser({ id: 'ben' });
+  await verifyPurchase('ben');
+  await seedUser({ id: 'ben', language: 'unknown' });
+
+  await recheckAllReceipts();
+
+  expect(await readPremiumFields('ana')).toEqual({ isPremium: true, premiumUntil: activeUntil });
+});
+
 it('acknowledges a purchase that is still unacknowledged', async () => {
   const acknowledge = jest.fn();
   fetchSubscription.mockResolvedValue(buildStoreSubscription({ acknowledge }));
