@@ -34,11 +34,11 @@ export async function generateAnswer(
   data: QuestionData,
   { model, onChunk }: AnswerOptions,
 ): Promise<Answer> {
-  const { sections, focusSections } = await buildContext(question, data);
+  const context = await buildContext(question, data);
   const toolSections: FactSection[] = [];
   const request: ModelRequest = {
     instructions: INSTRUCTIONS,
-    facts: sections,
+    facts: context.sections,
     messages: [
       ...question.history.map(({ role, text }) => ({ role, text })),
       { role: 'user', text: question.question },
@@ -47,5 +47,5 @@ export async function generateAnswer(
     tools: createTools(data, (result) => toolSections.push(...result)),
   };
   const text = await generateModelText(model, request, onChunk);
-  return { text, grounding: deriveGrounding([...toolSections, ...focusSections]) };
+  return { text, grounding: deriveGrounding(context, toolSections) };
 }

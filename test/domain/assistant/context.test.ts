@@ -111,6 +111,32 @@ describe('context', () => {
     expect(context).toContain('Goalkeeper: Manuel Neuer');
   });
 
+  it("has the lineups of a named team's earlier matches", async () => {
+    const { context } = await askQuestion('How did Norway set up at the beginning?');
+
+    expect(context).toContain('Starting lineup, Iraq:');
+  });
+
+  it('describes each match once', async () => {
+    const { sections } = await askQuestion('How did Uruguay do?');
+
+    const matchSections = sections.filter(({ kind }) => kind === 'match');
+    expect(matchSections.map(({ cards }) => cards[0].id)).toEqual(['M066', 'M013', 'M037']);
+  });
+
+  it('has both teams of the attached match', async () => {
+    const { sections } = await askQuestion('Who coaches them?', { matchId: 'M091' });
+
+    const teamSections = sections.filter(({ kind }) => kind === 'team');
+    expect(teamSections.map(({ title }) => title).sort()).toEqual(['Brazil', 'Norway']);
+  });
+
+  it('has the team that an everyday word may name', async () => {
+    const { context } = await askQuestion('goleiros da seleção', { language: 'pt' });
+
+    expect(context).toContain('Goleiro: Alisson');
+  });
+
   it('names no top scorer before the first goal', async () => {
     const { sections } = await askQuestion('Who is top scorer?', { instant: BEFORE_KICKOFF });
 
@@ -144,6 +170,7 @@ describe('follow-up questions', () => {
     [['Who scored for Brazil against Scotland?'], 'And against Haiti?', ['M029']],
     [['How did Spain do?'], 'Who did they play in the semi-final?', ['M101']],
     [['Who is top scorer?', '**Kylian Mbappé**, with 10.'], 'How old is he?', ['FRA-10']],
+    [['Háblame de Uruguay'], '¿Cuál es su grupo y puesto?', ['URU']],
     [['Tell me about Messi'], 'Tell me about Kane', ['ENG-09']],
     [['Tell me about Messi'], 'How do I bake a cake?', []],
   ])('after %j, resolves %j to %j', async (exchange, question, expectedIds) => {
@@ -176,6 +203,9 @@ describe('forecasts', () => {
   it.each([
     ['Who will win France v Spain?', true],
     ['Can England beat Argentina?', true],
+    ['Is this England’s year?', true],
+    ['Is this Brazil’s year?', false],
+    ['How did Norway lose to England?', false],
     ['When is France v Spain?', false],
     ['Who had the better chances in Brazil v Norway?', false],
   ])('for %j, usesForecast is %s', async (question, expectedFlag) => {

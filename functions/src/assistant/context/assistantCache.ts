@@ -8,6 +8,8 @@ import { readMatchContent, type MatchContent } from '../facts/matchContent';
 // Events and details can change while the match document does not, so entries also expire.
 const FINISHED_CONTENT_TTL_MS = 10 * MINUTE_MS;
 const UNFINISHED_CONTENT_TTL_MS = 30 * SECOND_MS;
+// The title simulation blocks the event loop, so the match clock alone rarely repeats it.
+const SIMULATION_INTERVAL_MINUTES = 10;
 
 /** The data that the questions to one function instance share. */
 export interface AssistantCache extends TournamentCache {
@@ -53,11 +55,16 @@ function createMatchContentCache(): AssistantCache['getMatchContent'] {
   };
 }
 
+function getResultKey(match: Match): string {
+  const { status, homeTeamId, awayTeamId, homeGoals, awayGoals, winnerTeamId, minute } = match;
+  const intervalIndex = Math.floor((minute ?? 0) / SIMULATION_INTERVAL_MINUTES);
+  return [status, homeTeamId, awayTeamId, homeGoals, awayGoals, winnerTeamId, intervalIndex].join();
+}
+
 function createTitleProbabilityCache(): AssistantCache['getTitleProbabilities'] {
   let entry: { resultsKey: string; probabilities: Record<string, number> } | undefined;
   return ({ teams, matches }) => {
-    // The simulation continues a live match from its minute, so any change to a match counts.
-    const resultsKey = matches.map(({ updatedAt }) => updatedAt).join();
+    const resultsKey = matches.map(getResultKey).join();
     if (entry?.resultsKey !== resultsKey) {
       entry = { resultsKey, probabilities: simulateTitleProbabilities(teams, matches) };
     }

@@ -12,10 +12,10 @@ import { listRelatedSections } from './relatedSections';
 
 export type Question = Pick<AskRequest, 'question' | 'matchId' | 'history' | 'language'>;
 
-interface Context {
+export interface Context {
   /** The sections retrieved for this question. */
   focusSections: FactSection[];
-  /** Those, followed by the base, related and previous question's sections. */
+  /** Those, followed by the base, the previous question's and the related sections. */
   sections: FactSection[];
 }
 
@@ -39,6 +39,11 @@ function isRecognized(question: ParsedQuestion): boolean {
   );
 }
 
+/** The full description of a match and its digest have one key, so that only the first is kept. */
+function getSectionKey(section: FactSection): string | undefined {
+  return section.kind === 'match' ? section.cards[0]?.id : formatFactSections([section]);
+}
+
 export async function buildContext(
   { question, matchId, history, language }: Question,
   data: QuestionData,
@@ -50,13 +55,13 @@ export async function buildContext(
 
   // A question without a known word may be on another subject, so it inherits no focus or cards.
   const focusSections = isRecognized(current) ? await listFocusSections(resolved, data) : [];
-  // Forecasts are left out, so that every answer that was given one is flagged by its focus.
+  // An earlier forecast is left out, since it would put the forecast notice on this answer too.
   const previousSections = previous ? await listFocusSections(previous, data) : [];
   const sections = [
     ...focusSections,
     ...listBaseSections(data),
-    ...listRelatedSections(resolved, data),
     ...previousSections.filter(({ kind }) => kind !== 'forecast'),
+    ...(await listRelatedSections(resolved, data)),
   ];
-  return { focusSections, sections: uniqBy(sections, (section) => formatFactSections([section])) };
+  return { focusSections, sections: uniqBy(sections, getSectionKey) };
 }

@@ -2,6 +2,7 @@ import { intersectionBy, uniqBy } from 'es-toolkit';
 
 import type { AnswerCard, Grounding } from '../../../../domain/assistant/chatMessage';
 import type { FactSection } from '../facts/factSection';
+import type { Context } from './buildContext';
 
 const MAX_CARD_COUNT = 3;
 
@@ -25,11 +26,11 @@ function selectCards(sections: readonly FactSection[]): AnswerCard[] {
   return uniqBy(cards, ({ id }) => id).slice(0, MAX_CARD_COUNT);
 }
 
-/** `sections` are those retrieved for the answer, most relevant first. */
-export function deriveGrounding(sections: readonly FactSection[]): Grounding {
+export function deriveGrounding(context: Context, toolSections: readonly FactSection[]): Grounding {
+  const subjectSections = [...toolSections, ...context.focusSections];
   return {
-    cards: selectCards(sections),
-    source: selectSource(sections),
-    usesForecast: sections.some(({ kind }) => kind === 'forecast'),
+    cards: selectCards(subjectSections),
+    source: selectSource(subjectSections),
+    usesForecast: [...toolSections, ...context.sections].some(({ kind }) => kind === 'forecast'),
   };
 }

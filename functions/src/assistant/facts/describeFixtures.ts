@@ -5,7 +5,7 @@ import { groupBy } from '../../../../domain/collections';
 import { isMatchInPlay, isMatchUpcoming, type Match } from '../../../../domain/tournament/match';
 import type { FactScope } from './factScope';
 import { createFacts, type FactSection } from './factSection';
-import { formatKickoff, formatScoreline, formatStage } from './matchText';
+import { formatFixture, formatKickoff, formatScoreline, formatStage } from './matchText';
 
 /** A finished match has no time, city or number, which saves a third of the schedule's tokens. */
 function formatScheduleEntry(scope: FactScope, match: Match): string {
@@ -72,10 +72,7 @@ export function describeOverview(scope: FactScope, now: number): FactSection {
     facts: [
       ...createFacts(getLabel('champion'), championId && scope.getTeamName(championId)),
       ...createFacts(getLabel('liveMatch'), liveScorelines.join('; ')),
-      ...createFacts(
-        getLabel('nextMatch'),
-        nextMatch && `${formatScoreline(scope, nextMatch)}, ${formatKickoff(scope, nextMatch)}`,
-      ),
+      ...createFacts(getLabel('nextMatch'), nextMatch && formatFixture(scope, nextMatch)),
       {
         label: getLabel('matchesPlayed'),
         value: `${finishedMatches.length}/${snapshot.matches.length}`,

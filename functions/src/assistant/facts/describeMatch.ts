@@ -2,7 +2,7 @@ import { formatScore, type Match } from '../../../../domain/tournament/match';
 import type { FactScope } from './factScope';
 import { createFacts, type FactSection } from './factSection';
 import type { MatchContent } from './matchContent';
-import { listParticipantFacts, listTacticalFacts } from './matchDetailFacts';
+import { listDigestFacts, listParticipantFacts, listTacticalFacts } from './matchDetailFacts';
 import { listKeyEventFacts, listMinorEventFacts } from './matchEventFacts';
 import { formatKickoff, formatScoreline, formatStage } from './matchText';
 
@@ -30,6 +30,23 @@ export function describeMatch(
       ...createFacts(getLabel('regulationScore'), regulationScore && formatScore(regulationScore)),
       ...listMinorEventFacts(scope, events),
       ...(details ? listParticipantFacts(scope, match, details) : []),
+    ],
+  };
+}
+
+/** The key events and the lineups, in about a third of the tokens of `describeMatch`. */
+export function describeMatchDigest(
+  scope: FactScope,
+  match: Match,
+  { events, details }: MatchContent,
+): FactSection {
+  return {
+    kind: 'match',
+    title: formatScoreline(scope, match),
+    cards: [{ type: 'MATCH', id: match.id }],
+    facts: [
+      ...listKeyEventFacts(scope, events),
+      ...(details ? listDigestFacts(scope, match, details) : []),
     ],
   };
 }

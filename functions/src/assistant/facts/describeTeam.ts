@@ -14,7 +14,7 @@ import type { Team } from '../../../../domain/tournament/team';
 import { getTeamResult, listTeamResults } from '../../../../domain/tournament/teamResults';
 import type { FactScope } from './factScope';
 import { createFacts, type Fact, type FactSection } from './factSection';
-import { formatKickoff, formatScoreline, formatStage } from './matchText';
+import { formatFixture, formatScoreline, formatStage } from './matchText';
 
 /** Returns null while the team can still win the tournament, or its elimination is uncertain. */
 function formatFinalStatus({ snapshot, getLabel }: FactScope, teamId: string): string | null {
@@ -32,12 +32,6 @@ function formatFinalStatus({ snapshot, getLabel }: FactScope, teamId: string): s
   const hasWon = lastMatch.winnerTeamId === teamId;
   if (lastMatch.stage === 'FINAL') return getLabel(hasWon ? 'champion' : 'runnerUp');
   return hasWon ? null : getLabel('eliminated', { stage: getLabel(lastMatch.stage) });
-}
-
-function formatNextMatch(scope: FactScope, match: Match | undefined): string {
-  if (!match) return scope.getLabel('noMatch');
-  const location = `${formatStage(scope, match)}, ${match.venue}, ${match.city}`;
-  return `${formatScoreline(scope, match)}, ${formatKickoff(scope, match)} (${location})`;
 }
 
 function createResultFacts(scope: FactScope, match: Match, teamId: string): Fact[] {
@@ -102,7 +96,10 @@ export function describeTeam(scope: FactScope, team: Team): FactSection {
     facts: [
       ...createFacts(getLabel('status'), formatFinalStatus(scope, team.id)),
       ...createFacts(getLabel('liveMatch'), liveMatch && formatScoreline(scope, liveMatch)),
-      { label: getLabel('nextMatch'), value: formatNextMatch(scope, nextMatch) },
+      {
+        label: getLabel('nextMatch'),
+        value: nextMatch ? formatFixture(scope, nextMatch) : getLabel('noMatch'),
+      },
       ...matches.flatMap((match) => createResultFacts(scope, match, team.id)).reverse(),
       ...createGroupFacts(scope, team.id),
       ...listGoalFacts(scope, team.id),

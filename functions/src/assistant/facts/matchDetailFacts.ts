@@ -17,11 +17,14 @@ function formatSides(scope: FactScope, match: Match, values: Record<Side, string
   );
 }
 
+function createFormationFacts(scope: FactScope, match: Match, { lineups }: MatchDetails): Fact[] {
+  if (!lineups) return [];
+  const formations = { home: lineups.home.formation, away: lineups.away.formation };
+  return createFacts(scope.getLabel('formations'), formatSides(scope, match, formations));
+}
+
 export function listTacticalFacts(scope: FactScope, match: Match, details: MatchDetails): Fact[] {
-  const { lineups, teamStats } = details;
-  const formations =
-    lineups &&
-    formatSides(scope, match, { home: lineups.home.formation, away: lineups.away.formation });
+  const { teamStats } = details;
   const statisticFacts = teamStatsSchema.keyof().options.flatMap((statistic) => {
     const homeValue = teamStats?.home[statistic];
     const awayValue = teamStats?.away[statistic];
@@ -30,7 +33,7 @@ export function listTacticalFacts(scope: FactScope, match: Match, details: Match
     const away = scope.formatStatistic(statistic, awayValue);
     return { label: scope.getLabel(statistic), value: formatSides(scope, match, { home, away }) };
   });
-  return [...createFacts(scope.getLabel('formations'), formations), ...statisticFacts];
+  return [...createFormationFacts(scope, match, details), ...statisticFacts];
 }
 
 function listShootoutFacts(scope: FactScope, match: Match, { shootout }: MatchDetails): Fact[] {
@@ -68,6 +71,15 @@ function formatLeaders(scope: FactScope, { playerStats }: MatchDetails): string 
     return `${scope.getPlayerName(leader.playerId)} (${scope.getLabel(statistic)} ${value})`;
   });
   return leaders.join('; ');
+}
+
+/** The shoot-out, the formations and the starters. */
+export function listDigestFacts(scope: FactScope, match: Match, details: MatchDetails): Fact[] {
+  return [
+    ...listShootoutFacts(scope, match, details),
+    ...createFormationFacts(scope, match, details),
+    ...listLineupFacts(scope, match, details),
+  ];
 }
 
 export function listParticipantFacts(

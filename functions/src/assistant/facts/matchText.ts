@@ -54,3 +54,9 @@ export function formatKickoff(scope: FactScope, match: Match): string {
   if (!match.isKickoffConfirmed) return scope.getLabel('POSTPONED');
   return `${scope.formatDay(match.kickoffUtc)} ${scope.formatTime(match.kickoffUtc)}`;
 }
+
+/** `Brazil v Japan, Mon 29 June 14:00 (Round of 32, NRG Stadium, Houston)` */
+export function formatFixture(scope: FactScope, match: Match): string {
+  const notes = [formatStage(scope, match), match.venue, match.city];
+  return appendNotes(`${formatScoreline(scope, match)}, ${formatKickoff(scope, match)}`, notes);
+}

@@ -5,7 +5,7 @@ function createKeySet(...lines: string[]): Set<string> {
   return new Set(lines.flatMap((line) => line.split(',')).map(createPhraseKey));
 }
 
-/** Everyday words that are also a name or a nickname. They name someone only when capitalised. */
+/** Everyday words that are also a name or a nickname. Only a capital makes one certain. */
 export const COMMON_WORD_KEYS: Record<Language, Set<string>> = {
   en: createKeySet(
     'arab, basic, beach, bell, brake, brown, bum, burn, can, cross, desire, duke, evidence',

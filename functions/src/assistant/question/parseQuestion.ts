@@ -3,8 +3,9 @@ import type { Language } from '../../../../domain/language';
 import { normalizeSearchText } from '../../../../domain/text';
 import type { Match, Stage } from '../../../../domain/tournament/match';
 import type { TournamentSnapshot } from '../../../../domain/tournament/snapshot';
+import type { Team } from '../../../../domain/tournament/team';
 import type { Statistic } from '../facts/statisticLabels';
-import { recognizeEntities, type Entities } from './recognizeEntities';
+import { findAmbiguousTeams, recognizeEntities, type Entities } from './recognizeEntities';
 import { findStages } from './stageKeywords';
 import { findStatistics } from './statisticKeywords';
 import { findTopics, type Topic } from './topicKeywords';
@@ -20,6 +21,8 @@ const SCORE_PATTERN = /(?<!\d )\b(\d)(?: | ?[ax] ?)(\d)\b(?! \d)/;
 const CONTINUATION_PATTERN = /^(and|what about|how about|e|y) /;
 
 export interface ParsedQuestion extends Entities {
+  /** Teams that the question may name. They get no cards. */
+  ambiguousTeams: Team[];
   /** The match from whose screen the question was asked. */
   match: Match | undefined;
   groups: string[];
@@ -40,6 +43,12 @@ export function hasSubject({ match, teams, players, groups, stages }: ParsedQues
   return match !== undefined || [...teams, ...players, ...groups, ...stages].length > 0;
 }
 
+function findGroups(normalizedText: string, teams: readonly Team[]): string[] {
+  return [...normalizedText.matchAll(GROUP_PATTERN)]
+    .map(([, letter = '']) => letter.toUpperCase())
+    .filter((letter) => teams.some(({ group }) => group === letter));
+}
+
 export function parseQuestion(
   { text, matchId }: Pick<HistoryMessage, 'text' | 'matchId'>,
   snapshot: TournamentSnapshot,
@@ -50,10 +59,9 @@ export function parseQuestion(
   return {
     teams: teams.slice(0, MAX_TEAM_COUNT),
     players: players.slice(0, MAX_PLAYER_COUNT),
+    ambiguousTeams: findAmbiguousTeams(text, snapshot, language).slice(0, MAX_TEAM_COUNT),
     match: snapshot.matches.find(({ id }) => id === matchId),
-    groups: [...normalizedText.matchAll(GROUP_PATTERN)].map(([, letter = '']) =>
-      letter.toUpperCase(),
-    ),
+    groups: findGroups(normalizedText, snapshot.teams),
     stages: findStages(text),
     goalCounts: SCORE_PATTERN.exec(normalizedText)?.slice(1).map(Number) ?? [],
     topics: findTopics(text),

@@ -104,3 +104,14 @@ export function recognizeEntities(
     .flatMap((candidates) => selectPlayers(candidates.filter(isPlayer), teams));
   return { teams, players: uniq(players) };
 }
+
+/** The teams that an everyday word of `text` may name, such as "seleção" for Brazil. */
+export function findAmbiguousTeams(
+  text: string,
+  snapshot: TournamentSnapshot,
+  language: Language,
+): Team[] {
+  const index = getNameIndex(snapshot);
+  const keys = findPhraseKeys(text, index).filter((key) => COMMON_WORD_KEYS[language].has(key));
+  return uniq(keys.flatMap((key) => index.get(key) ?? []).filter(isTeam));
+}
