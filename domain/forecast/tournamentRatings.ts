@@ -8,7 +8,7 @@ import {
   type TeamRating,
 } from './goalsModel';
 
-export type RatingsByTeamId = Record<string, TeamRating>;
+type RatingsByTeamId = Record<string, TeamRating>;
 
 const COUNTRY_CODES_BY_TEAM_ID: Record<string, string> = fittedModel.countryCodes;
 
@@ -32,9 +32,8 @@ function getFixture(ratings: RatingsByTeamId, match: Match): TournamentFixture |
 /** Applies the 90-minute results of the FINISHED `matches` to the pre-tournament ratings. */
 export function computeRatings(matches: readonly Match[]): RatingsByTeamId {
   const ratings: RatingsByTeamId = { ...fittedModel.ratings };
-  for (const match of matches
-    .filter(({ status }) => status === 'FINISHED')
-    .sort(compareByKickoff)) {
+  const finishedMatches = matches.filter(({ status }) => status === 'FINISHED');
+  for (const match of finishedMatches.sort(compareByKickoff)) {
     const fixture = getFixture(ratings, match);
     if (!fixture || !match.regulationScore) continue;
     const updatedRatings = updateRatings(fixture, match.regulationScore, fittedModel.parameters);

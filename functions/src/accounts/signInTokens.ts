@@ -27,7 +27,7 @@ const signInTokenSchema = z.object({
 });
 type SignInToken = z.infer<typeof signInTokenSchema>;
 
-export interface SignInSecrets {
+interface SignInSecrets {
   token: string;
   code: string;
 }

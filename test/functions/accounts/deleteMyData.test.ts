@@ -6,6 +6,7 @@ import { createAssistantFunctions } from '../../../functions/src/assistant/creat
 import { createPoolFunctions } from '../../../functions/src/pools/createPoolFunctions';
 import { computeSha256 } from '../../../functions/src/shared/hash';
 import { createAccountBackend } from '../../support/accountBackend';
+import { buildAskRequest, buildAssistantServices } from '../../support/assistantRequests';
 import { CannedAssistantModel } from '../../support/CannedAssistantModel';
 import { invokeCallable } from '../../support/invokeCallable';
 import { createNotificationBackend } from '../../support/notificationBackend';
@@ -26,18 +27,7 @@ const WRITING_CALLS = [
   ['registerPushToken', { platform: 'android', value: 'push-token-1' }],
   ['verifyReceipt', { store: 'playStore', receipt: 'receipt-1' }],
   ['submitAbuseReport', { kind: 'DISPLAY_NAME', targetId: OTHER_USER_ID, text: 'Alex' }],
-  [
-    'askAssistant',
-    {
-      deviceId: 'test-device-0001',
-      questionId: 'question-1',
-      question: 'What is offside?',
-      matchId: null,
-      history: [],
-      language: 'en',
-      timeZone: 'UTC',
-    },
-  ],
+  ['askAssistant', buildAskRequest()],
 ];
 
 let functions, taskQueue;
@@ -82,11 +72,7 @@ beforeEach(async () => {
     ...createPoolFunctions({ taskQueue }),
     ...createNotificationBackend().functions,
     ...createPremiumBackend().functions,
-    ...createAssistantFunctions({
-      assistantModel: new CannedAssistantModel(),
-      assistantSecrets: [],
-      getDailyQuestionBudget: () => 100,
-    }),
+    ...createAssistantFunctions(buildAssistantServices(new CannedAssistantModel())),
   };
   await seedFeedStatus();
   await seedPool({ memberIds: [OTHER_USER_ID] });
