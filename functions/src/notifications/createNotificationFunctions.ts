@@ -10,7 +10,7 @@ import { matchSchema } from '../../../domain/tournament/match';
 import { createAuthenticatedCallable, createPublicCallable } from '../shared/callable';
 import { parseDocument } from '../shared/documents';
 import type { FunctionGroup } from '../shared/functionGroup';
-import { TASK_OPTIONS, type TaskQueue } from '../shared/taskQueue';
+import { PAGE_INSTANCE_OPTIONS, TASK_OPTIONS, type TaskQueue } from '../shared/taskQueue';
 import { enqueueDueReminders } from './enqueueDueReminders';
 import {
   TASK_TIMEOUT_SECONDS,
@@ -43,9 +43,8 @@ export function createNotificationFunctions(services: NotificationServices): Fun
   const { taskQueue, pushGateway, pushSecrets } = services;
   const pageTaskOptions: TaskQueueOptions = {
     ...SCAN_TASK_OPTIONS,
+    ...PAGE_INSTANCE_OPTIONS,
     secrets: pushSecrets,
-    memory: '512MiB',
-    concurrency: 4,
   };
 
   return {

@@ -18,7 +18,7 @@ import {
 } from '../shared/callable';
 import { parseDocument } from '../shared/documents';
 import type { FunctionGroup } from '../shared/functionGroup';
-import { TASK_OPTIONS, type TaskQueue } from '../shared/taskQueue';
+import { PAGE_INSTANCE_OPTIONS, TASK_OPTIONS, type TaskQueue } from '../shared/taskQueue';
 import { copyDisplayNameToMemberships } from './accountLifecycle';
 import { createPool } from './createPool';
 import { getGlobalRank } from './getGlobalRank';
@@ -57,7 +57,7 @@ export function createPoolFunctions({ taskQueue }: PoolServices): FunctionGroup 
     ),
 
     onMatchFinished: onDocumentWritten(
-      { document: 'matches/{matchId}', retry: true },
+      { ...PAGE_INSTANCE_OPTIONS, document: 'matches/{matchId}', retry: true },
       async ({ data, params }) => {
         if (!data) return;
         const before = parseDocument(data.before, matchSchema);
@@ -69,7 +69,11 @@ export function createPoolFunctions({ taskQueue }: PoolServices): FunctionGroup 
       enqueueScoringPages(taskQueue, predictionScanSchema.parse(data)),
     ),
     scorePredictionPage: onTaskDispatched(
-      { ...TASK_OPTIONS, rateLimits: { maxConcurrentDispatches: MAX_CONCURRENT_PAGE_COUNT } },
+      {
+        ...TASK_OPTIONS,
+        ...PAGE_INSTANCE_OPTIONS,
+        rateLimits: { maxConcurrentDispatches: MAX_CONCURRENT_PAGE_COUNT },
+      },
       ({ data }) => scorePredictionPage(scoringPageSchema.parse(data)),
     ),
   };
