@@ -3,13 +3,13 @@ import {
   onCall,
   type CallableFunction,
   type CallableOptions,
-  type CallableRequest,
   type CallableResponse,
   type FunctionsErrorCode,
 } from 'firebase-functions/https';
 import * as z from 'zod';
 
 import { DomainError, type ErrorCode } from '../../../domain/errors';
+import { getClientAddress } from './clientAddress';
 
 export interface CallContext {
   /** Null for a guest. */
@@ -40,12 +40,6 @@ const STATUS_BY_ERROR_CODE: Partial<Record<ErrorCode, FunctionsErrorCode>> = {
 /** The request of a callable without parameters. */
 export const emptyRequestSchema = z.strictObject({}).nullish();
 
-// A client can prepend X-Forwarded-For entries; only the last one is added by Google's front end.
-function getClientAddress({ rawRequest }: CallableRequest): string {
-  const addresses = String(rawRequest.headers['x-forwarded-for'] ?? '').split(',');
-  return addresses.at(-1)?.trim() || 'unknown';
-}
-
 function parseRequest<Input>(schema: z.ZodType<Input>, data: unknown): Input {
   const result = schema.safeParse(data);
   if (!result.success) throw new DomainError('INVALID_REQUEST', z.prettifyError(result.error));
@@ -62,7 +56,7 @@ export function createPublicCallable<Input, Result>(
     try {
       return await handleRequest(parseRequest(requestSchema, request.data), {
         userId: request.auth?.uid ?? null,
-        clientAddress: getClientAddress(request),
+        clientAddress: getClientAddress(request.rawRequest.headers),
         response,
       });
     } catch (error) {
