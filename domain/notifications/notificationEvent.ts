@@ -34,12 +34,15 @@ export function createStatusEvent(matchId: string, type: StatusEvent['type']): N
   return { id: `${matchId}:${type}`, type };
 }
 
-function getScore(match: Match): Score {
-  return getRunningScore(match) ?? { home: 0, away: 0 };
-}
-
 function listSideGoals(match: Match, side: Side): MatchGoal[] {
   return match.goals.filter(({ teamId }) => teamId === getTeamId(match, side));
+}
+
+/** A suspended match has no running score, but its goals must not be sent again when it resumes. */
+function getScore(match: Match): Score {
+  const home = listSideGoals(match, 'home').length;
+  const away = listSideGoals(match, 'away').length;
+  return getRunningScore(match) ?? { home, away };
 }
 
 /** Lists the goals that count in the score of `match` and not in that of `baseMatch`, in order. */

@@ -97,12 +97,12 @@ function describePrediction(
   const formatPoints = (result: Score): string =>
     text.formatPoints(scorePrediction(prediction, result));
   if (match.hasExtraTime && match.regulationScore) {
-    return text.formatRegulationWorth(predictedScore, formatPoints(match.regulationScore));
+    return text.formatRegulationPoints(predictedScore, formatPoints(match.regulationScore));
   }
   if (match.status === 'FINISHED' && match.regulationScore) {
-    return text.formatFinalWorth(predictedScore, formatPoints(match.regulationScore));
+    return text.formatFinalPoints(predictedScore, formatPoints(match.regulationScore));
   }
-  return text.formatProvisionalWorth(predictedScore, formatPoints(score));
+  return text.formatProvisionalPoints(predictedScore, formatPoints(score));
 }
 
 function getEventScore(event: NotificationEvent, match: Match): Score | null {

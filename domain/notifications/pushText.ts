@@ -19,9 +19,9 @@ export interface PushText {
   formatExtraTimeWin(team: string): string;
   formatShootoutWin(team: string, score: string): string;
   formatPoints(points: number): string;
-  formatProvisionalWorth(prediction: string, points: string): string;
-  formatRegulationWorth(prediction: string, points: string): string;
-  formatFinalWorth(prediction: string, points: string): string;
+  formatProvisionalPoints(prediction: string, points: string): string;
+  formatRegulationPoints(prediction: string, points: string): string;
+  formatFinalPoints(prediction: string, points: string): string;
   formatReminderTitle(fixture: string): string;
   formatReminderBody(lockTime: string): string;
 }
@@ -46,11 +46,11 @@ export const PUSH_TEXTS: Record<Language, PushText> = {
     formatExtraTimeWin: (team) => `${team} win after extra time.`,
     formatShootoutWin: (team, score) => `${team} win ${score} on penalties.`,
     formatPoints: (points) => (points === 1 ? '1 point' : `${points} points`),
-    formatProvisionalWorth: (prediction, points) =>
+    formatProvisionalPoints: (prediction, points) =>
       `Your ${prediction} is worth ${points} if it ends now.`,
-    formatRegulationWorth: (prediction, points) =>
+    formatRegulationPoints: (prediction, points) =>
       `Your ${prediction} earned ${points} on the 90-minute score.`,
-    formatFinalWorth: (prediction, points) => `Your ${prediction} earned ${points}.`,
+    formatFinalPoints: (prediction, points) => `Your ${prediction} earned ${points}.`,
     formatReminderTitle: (fixture) => `Predict ${fixture}`,
     formatReminderBody: (lockTime) => `It locks at ${lockTime}, and you haven’t picked a score.`,
   },
@@ -73,11 +73,11 @@ export const PUSH_TEXTS: Record<Language, PushText> = {
     formatExtraTimeWin: (team) => `Deu ${team} na prorrogação.`,
     formatShootoutWin: (team, score) => `Deu ${team}: ${score} nos pênaltis.`,
     formatPoints: (points) => (points === 1 ? '1 ponto' : `${points} pontos`),
-    formatProvisionalWorth: (prediction, points) =>
+    formatProvisionalPoints: (prediction, points) =>
       `Seu palpite de ${prediction} vale ${points} se acabar assim.`,
-    formatRegulationWorth: (prediction, points) =>
+    formatRegulationPoints: (prediction, points) =>
       `Seu palpite de ${prediction} rendeu ${points} pelo placar dos 90 minutos.`,
-    formatFinalWorth: (prediction, points) => `Seu palpite de ${prediction} rendeu ${points}.`,
+    formatFinalPoints: (prediction, points) => `Seu palpite de ${prediction} rendeu ${points}.`,
     formatReminderTitle: (fixture) => `Dê seu palpite: ${fixture}`,
     formatReminderBody: (lockTime) => `Você ainda não escolheu um placar. Prazo: ${lockTime}.`,
   },
@@ -100,11 +100,11 @@ export const PUSH_TEXTS: Record<Language, PushText> = {
     formatExtraTimeWin: (team) => `Victoria de ${team} en tiempo extra.`,
     formatShootoutWin: (team, score) => `Victoria de ${team}: ${score} en penales.`,
     formatPoints: (points) => (points === 1 ? '1 punto' : `${points} puntos`),
-    formatProvisionalWorth: (prediction, points) =>
+    formatProvisionalPoints: (prediction, points) =>
       `Tu ${prediction} vale ${points} si termina así.`,
-    formatRegulationWorth: (prediction, points) =>
+    formatRegulationPoints: (prediction, points) =>
       `Tu ${prediction} sumó ${points} con el marcador de los 90 minutos.`,
-    formatFinalWorth: (prediction, points) => `Tu ${prediction} sumó ${points}.`,
+    formatFinalPoints: (prediction, points) => `Tu ${prediction} sumó ${points}.`,
     formatReminderTitle: (fixture) => `Pronostica ${fixture}`,
     formatReminderBody: (lockTime) => `Aún no eliges un marcador. Hora de cierre: ${lockTime}.`,
   },

@@ -100,6 +100,11 @@ it.each([
     buildLiveMatch([FIRST_GOAL]),
     buildLiveMatch([], { homeGoals: null, awayGoals: null }),
   ],
+  [
+    'a suspended match that resumes',
+    buildLiveMatch([FIRST_GOAL], { status: 'POSTPONED', homeGoals: null, awayGoals: null }),
+    buildLiveMatch([FIRST_GOAL]),
+  ],
   ['a CANCELLED match', buildLiveMatch([FIRST_GOAL]), buildLiveMatch([], { status: 'CANCELLED' })],
   [
     'a backfilled match',
