@@ -10,8 +10,9 @@ function listDuplicateIds(path: string, items: readonly { id: string }[]): FeedI
   const seenIds = new Set<string>();
   const issues: FeedIssue[] = [];
   for (const [index, { id }] of items.entries()) {
-    if (seenIds.has(id))
+    if (seenIds.has(id)) {
       issues.push({ path: `${path}[${index}].id`, message: `Duplicate id ${id}` });
+    }
     seenIds.add(id);
   }
   return issues;

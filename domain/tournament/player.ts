@@ -4,7 +4,6 @@ import { instantSchema } from '../time';
 import { playerStatsSchema } from './matchDetails';
 
 export const POSITIONS = ['GK', 'DF', 'MF', 'FW'] as const;
-export type Position = (typeof POSITIONS)[number];
 
 const playerTotalsSchema = z.object({
   goals: z.int(),

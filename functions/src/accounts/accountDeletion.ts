@@ -1,7 +1,7 @@
 import { getFirestore } from 'firebase-admin/firestore';
 
 import { removeUserFromPools } from '../pools/accountLifecycle';
-import { deleteQueryResults } from '../pools/deleteQueryResults';
+import { deleteQueryResults } from '../shared/deleteQueryResults';
 import { computeSha256 } from '../shared/hash';
 import type { TaskQueue } from '../shared/taskQueue';
 import { deleteAuthUser, findAuthUser } from './authUsers';

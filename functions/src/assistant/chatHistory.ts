@@ -2,7 +2,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 
 import type { ChatMessage } from '../../../domain/assistant/chatMessage';
 import type { AskRequest } from '../../../domain/assistant/requests';
-import { deleteQueryResults } from '../pools/deleteQueryResults';
+import { deleteQueryResults } from '../shared/deleteQueryResults';
 import { encodeDocument } from '../shared/documents';
 import { requireProfile } from '../shared/profile';
 import type { Answer } from './generateAnswer';

@@ -1,3 +1,5 @@
+import { getFirestore, type DocumentReference } from 'firebase-admin/firestore';
+
 import { userSchema, type User } from '../../../domain/accounts/user';
 import type { Fixture } from '../../../domain/notifications/pushPayloads';
 import { GLOBAL_POOL_ID } from '../../../domain/pools/pool';
@@ -8,16 +10,17 @@ import {
 } from '../../../domain/pools/prediction';
 import type { Match } from '../../../domain/tournament/match';
 import { teamSchema } from '../../../domain/tournament/team';
-import { readDocuments } from '../shared/readDocuments';
+import { getPredictionReference, getProfileReference } from '../pools/references';
+import { readDocuments } from '../shared/documents';
 
 export function readUsers(userIds: string[]): Promise<User[]> {
-  const paths = userIds.map((userId) => `users/${userId}`);
-  return readDocuments(paths, userSchema);
+  return readDocuments(userIds.map(getProfileReference), userSchema);
 }
 
 export async function readFixture(match: Match): Promise<Fixture> {
   const paths = [`teams/${match.homeTeamId}`, `teams/${match.awayTeamId}`];
-  const [home, away] = await readDocuments(paths, teamSchema.pick({ names: true }));
+  const references = paths.map((path) => getFirestore().doc(path));
+  const [home, away] = await readDocuments(references, teamSchema.pick({ names: true }));
   if (!home || !away) throw new Error(`matches/${match.id} requires ${paths.join(' and ')}`);
   return { match, teamNames: { home: home.names, away: away.names } };
 }
@@ -31,17 +34,17 @@ export async function readPredictions(
   users: User[],
   matchId: string,
 ): Promise<Map<string, Prediction>> {
-  const getPath = (poolId: string, user: User): string =>
-    `predictions/${getPredictionId(poolId, matchId, user.id)}`;
+  const getReference = (poolId: string, user: User): DocumentReference =>
+    getPredictionReference(getPredictionId(poolId, matchId, user.id));
 
-  const globalPaths = users.map((user) => getPath(GLOBAL_POOL_ID, user));
-  const globalPredictions = await readDocuments(globalPaths, predictionSchema);
+  const globalReferences = users.map((user) => getReference(GLOBAL_POOL_ID, user));
+  const globalPredictions = await readDocuments(globalReferences, predictionSchema);
 
   const coveredUserIds = new Set(globalPredictions.map(({ userId }) => userId));
-  const privatePaths = users
+  const privateReferences = users
     .filter(({ id }) => !coveredUserIds.has(id))
-    .flatMap((user) => listPrivatePoolIds(user).map((poolId) => getPath(poolId, user)));
-  const privatePredictions = await readDocuments(privatePaths, predictionSchema);
+    .flatMap((user) => listPrivatePoolIds(user).map((poolId) => getReference(poolId, user)));
+  const privatePredictions = await readDocuments(privateReferences, predictionSchema);
 
   const predictions = [...globalPredictions, ...privatePredictions];
   return new Map(predictions.map((prediction) => [prediction.userId, prediction]));

@@ -12,8 +12,7 @@ import {
 } from '../../../domain/notifications/reminderSchedule';
 import { instantSchema } from '../../../domain/time';
 import type { Match } from '../../../domain/tournament/match';
-import { encodeDocument } from '../shared/documents';
-import { readDocuments } from '../shared/readDocuments';
+import { encodeDocument, readDocuments } from '../shared/documents';
 import { deliverOnce } from './deliveryRecords';
 import { queryUpcomingMatches } from './enqueueDueReminders';
 import type { ReminderPage } from './notificationTasks';
@@ -32,8 +31,8 @@ type Reminder = z.infer<typeof reminderSchema>;
 type DueUser = User & ReminderState;
 
 async function readDueUsers(userIds: string[], now: number): Promise<DueUser[]> {
-  const paths = userIds.map((userId) => `reminders/${userId}`);
-  const reminders = await readDocuments(paths, reminderSchema);
+  const references = userIds.map((userId) => getFirestore().doc(`reminders/${userId}`));
+  const reminders = await readDocuments(references, reminderSchema);
   const dueRemindersById = indexById(
     reminders.filter(({ nextCheckAt }) => nextCheckAt !== null && nextCheckAt <= now),
   );

@@ -1,4 +1,4 @@
-import { FieldValue, getFirestore, type Transaction } from 'firebase-admin/firestore';
+import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 
 import type { User } from '../../../domain/accounts/user';
 import { DomainError } from '../../../domain/errors';
@@ -10,7 +10,7 @@ import {
   type Prediction,
 } from '../../../domain/pools/prediction';
 import { matchSchema } from '../../../domain/tournament/match';
-import { encodeDocument, parseDocument, parseDocuments } from '../shared/documents';
+import { encodeDocument, parseDocuments, readDocuments } from '../shared/documents';
 import { buildMembership } from './memberships';
 import {
   getMatchReference,
@@ -46,10 +46,8 @@ export async function readOpenGlobalPredictions(userId: string): Promise<Predict
 
   const now = Date.now();
   const references = unscoredPredictions.map(({ matchId }) => getMatchReference(matchId));
-  const openMatchIds = (await getFirestore().getAll(...references))
-    .flatMap((document) => parseDocument(document, matchSchema) ?? [])
-    .filter((match) => isMatchOpen(match, now))
-    .map(({ id }) => id);
+  const matches = await readDocuments(references, matchSchema);
+  const openMatchIds = matches.filter((match) => isMatchOpen(match, now)).map(({ id }) => id);
   return unscoredPredictions.filter(({ matchId }) => openMatchIds.includes(matchId));
 }
 

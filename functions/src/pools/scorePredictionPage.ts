@@ -1,5 +1,5 @@
 import { isEqual } from 'es-toolkit';
-import { getFirestore, type DocumentReference, type Transaction } from 'firebase-admin/firestore';
+import { getFirestore, type Transaction } from 'firebase-admin/firestore';
 import * as z from 'zod';
 
 import {
@@ -14,7 +14,7 @@ import {
   isPredictionCounted,
 } from '../../../domain/pools/scoring';
 import { matchSchema, type Match } from '../../../domain/tournament/match';
-import { encodeDocument, parseDocument } from '../shared/documents';
+import { encodeDocument, parseDocument, readDocuments } from '../shared/documents';
 import { getMatchReference, getMembershipReference, getPredictionReference } from './references';
 
 /** Predictions per transaction. Each costs at most two writes. */
@@ -31,30 +31,20 @@ interface MemberPrediction {
   membership: Membership;
 }
 
-async function readExistingDocuments<Value>(
-  transaction: Transaction,
-  references: DocumentReference[],
-  schema: z.ZodType<Value>,
-): Promise<Value[]> {
-  if (references.length === 0) return [];
-  const snapshots = await transaction.getAll(...references);
-  return snapshots.flatMap((snapshot) => parseDocument(snapshot, schema) ?? []);
-}
-
 /** Omits whoever has left the pool or deleted their data since the page was listed. */
 async function readMemberPredictions(
   transaction: Transaction,
   predictionIds: string[],
 ): Promise<MemberPrediction[]> {
-  const predictions = await readExistingDocuments(
-    transaction,
+  const predictions = await readDocuments(
     predictionIds.map(getPredictionReference),
     predictionSchema,
-  );
-  const memberships = await readExistingDocuments(
     transaction,
+  );
+  const memberships = await readDocuments(
     predictions.map(({ poolId, userId }) => getMembershipReference(poolId, userId)),
     membershipSchema,
+    transaction,
   );
   const membershipsById = new Map(
     memberships.map((member) => [getMembershipId(member.poolId, member.userId), member]),

@@ -2,8 +2,10 @@ import {
   getFirestore,
   Timestamp,
   type DocumentData,
+  type DocumentReference,
   type DocumentSnapshot,
   type QuerySnapshot,
+  type Transaction,
 } from 'firebase-admin/firestore';
 import type * as z from 'zod';
 
@@ -35,4 +37,15 @@ export async function readDocument<Value>(
   schema: z.ZodType<Value>,
 ): Promise<Value | null> {
   return parseDocument(await getFirestore().doc(path).get(), schema);
+}
+
+/** Reads `references` in one request, and omits the documents that do not exist. */
+export async function readDocuments<Value>(
+  references: DocumentReference[],
+  schema: z.ZodType<Value>,
+  transaction?: Transaction,
+): Promise<Value[]> {
+  if (references.length === 0) return [];
+  const snapshots = await (transaction ?? getFirestore()).getAll(...references);
+  return snapshots.flatMap((snapshot) => parseDocument(snapshot, schema) ?? []);
 }
