@@ -15,7 +15,6 @@ function getEmulatorAddress(emulatorName: EmulatorName): string {
 export function connectToEmulators(): void {
   Object.assign(process.env, {
     GCLOUD_PROJECT: DEV_PROJECT_ID,
-    FIREBASE_CONFIG: JSON.stringify({ projectId: DEV_PROJECT_ID }),
     FIREBASE_AUTH_EMULATOR_HOST: getEmulatorAddress('auth'),
     FIRESTORE_EMULATOR_HOST: getEmulatorAddress('firestore'),
     CLOUD_TASKS_EMULATOR_HOST: getEmulatorAddress('tasks'),
