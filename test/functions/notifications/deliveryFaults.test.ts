@@ -1,9 +1,9 @@
-import { chunk, range } from 'es-toolkit';
+import { range } from 'es-toolkit';
 import { getFirestore } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 
+import { commitWrites } from '../../../dev/demo/commitWrites';
 import { HOUR_MS } from '../../../domain/time';
-import { encodeDocument } from '../../../functions/src/shared/documents';
 import { buildUser } from '../../support/builders';
 import { createNotificationBackend } from '../../support/notificationBackend';
 import {
@@ -27,32 +27,26 @@ beforeEach(async () => {
 
 afterEach(() => jest.restoreAllMocks());
 
-function buildUserIds(userCount) {
+function buildSortedUserIds(userCount) {
   return range(userCount).map((index) => `user-${String(index).padStart(4, '0')}`);
 }
 
-async function seedEach(userIds, buildEntry) {
-  for (const batchUserIds of chunk(userIds, 500)) {
-    const batch = getFirestore().batch();
-    for (const [path, fields] of batchUserIds.map(buildEntry)) {
-      batch.set(getFirestore().doc(path), encodeDocument(fields));
-    }
-    await batch.commit();
-  }
-}
-
 function seedFollows(userIds) {
-  return seedEach(userIds, (userId) => [
-    `follows/${userId}_MEX`,
-    { userId, teamId: 'MEX', notify: true },
-  ]);
+  return commitWrites(
+    userIds.map((userId) => ({
+      reference: getFirestore().doc(`follows/${userId}_MEX`),
+      fields: { userId, teamId: 'MEX', notify: true },
+    })),
+  );
 }
 
 function seedProfiles(userIds) {
-  return seedEach(userIds, (id) => [
-    `users/${id}`,
-    buildUser({ id, pushToken: id, pushPlatform: 'android' }),
-  ]);
+  return commitWrites(
+    userIds.map((id) => ({
+      reference: getFirestore().doc(`users/${id}`),
+      fields: buildUser({ id, pushToken: id, pushPlatform: 'android' }),
+    })),
+  );
 }
 
 async function dispatchGoal() {
@@ -79,8 +73,8 @@ async function expireLeases() {
 }
 
 describe('paging', () => {
-  it('misses no recipient when the job dies after its first page', async () => {
-    const userIds = buildUserIds(501);
+  it('misses no recipient when the job fails after its first page', async () => {
+    const userIds = buildSortedUserIds(501);
     await Promise.all([seedFollows(userIds), seedProfiles(userIds)]);
     const enqueue = taskQueue.enqueue.bind(taskQueue);
     jest
@@ -97,8 +91,8 @@ describe('paging', () => {
     expect(pushGateway.listTokenValues()).toEqual(userIds);
   });
 
-  it('pages each user once when their follows straddle two scans', async () => {
-    const userIds = buildUserIds(5001);
+  it('pages each user once when their follows span two scans', async () => {
+    const userIds = buildSortedUserIds(5001);
     await seedFollows(userIds);
     await seedFollow('user-4999', { targetId: 'RSA', teamId: 'RSA' });
     const pagedUserIds = [];

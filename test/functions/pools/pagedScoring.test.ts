@@ -85,7 +85,7 @@ describe('a job of three pages', () => {
     expect(await countDocumentsByPoints('memberships')).toEqual({ 0: 260, 3: 1 });
   });
 
-  it('reaches the right totals when the second page fails once', async () => {
+  it('scores every prediction once when the second page fails once', async () => {
     await publishResult(2, 1);
     await runTasksThroughFirstPage();
     jest.spyOn(getFirestore(), 'runTransaction').mockRejectedValueOnce(new Error('UNAVAILABLE'));
@@ -96,7 +96,7 @@ describe('a job of three pages', () => {
     expect(await countDocumentsByPoints('memberships')).toEqual({ 3: 261 });
   });
 
-  it('reaches the right totals when the trigger is retried after its first page', async () => {
+  it('scores every prediction once when the trigger is retried after its first page', async () => {
     const event = await writeMatch(buildResult(2, 1));
     const enqueueTask = taskQueue.enqueue.bind(taskQueue);
     jest

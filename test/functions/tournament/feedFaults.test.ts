@@ -1,5 +1,3 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
 import { gzipSync } from 'node:zlib';
 
 import { MINUTE_MS } from '../../../domain/time';
@@ -9,6 +7,7 @@ import {
 } from '../../../functions/src/tournament/configuredTournamentFeed';
 import { createHttpTournamentFeed } from '../../../functions/src/tournament/httpTournamentFeed';
 import { refreshTournament } from '../../../functions/src/tournament/refreshTournament';
+import { startHttpServer } from '../../support/httpServer';
 import { readFields } from '../../support/seed';
 import {
   buildFeedDocument,
@@ -79,16 +78,14 @@ const FAULTS = [
 
 /** Refreshes from a loopback server that answers with `respond`. */
 async function refreshFromServer({ respond, timeoutMs = 30_000 }, now = NOW) {
-  const server = createServer((_request, response) => respond(response)).listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const url = `http://127.0.0.1:${server.address().port}/feed.json`;
+  const server = await startHttpServer((_request, response) => respond(response));
+  const url = `${server.baseUrl}/feed.json`;
   try {
     await refreshTournament(
       createHttpTournamentFeed({ url, timeoutMs, maxSizeBytes: MAX_SIZE_BYTES }),
       now,
     );
   } finally {
-    server.closeAllConnections();
     server.close();
   }
 }
