@@ -9,6 +9,12 @@ import { DEV_PROJECT_ID, LOOPBACK_HOST } from '../../dev/emulators';
 import { createI18n } from '../../lib/i18n/createI18n';
 
 const SETTLE_DELAY_MS = 1500;
+const TOURNAMENT_KEYS = [
+  'noventa.teams',
+  'noventa.players',
+  'noventa.matches',
+  'noventa.standings',
+];
 
 export const VARIANTS = {
   dark: { language: 'en', colorScheme: 'dark', viewport: { width: 390, height: 844 } },
@@ -42,6 +48,16 @@ async function createStorageEntries({ userId, isFirstLaunch }, { language }) {
   return [entry, await createAuthStorageEntry(userId)];
 }
 
+/** Syncs the tournament once and returns its cache entries, so that each scene starts warm. */
+export async function readTournamentEntries(browser, appUrl) {
+  const page = await browser.newPage();
+  await page.goto(appUrl);
+  await page.waitForFunction((keys) => keys.every((key) => localStorage[key]), TOURNAMENT_KEYS);
+  const { origins } = await page.context().storageState();
+  await page.close();
+  return origins[0].localStorage.filter(({ name }) => TOURNAMENT_KEYS.includes(name));
+}
+
 /**
  * Saves `screenshots/<scene.name>.<variantName>.png`. A scene has these fields:
  *
@@ -52,9 +68,10 @@ async function createStorageEntries({ userId, isFirstLaunch }, { language }) {
  * - `isFirestoreBlocked`: Firestore never answers, which gives the loading and error states.
  * - `prepare({ page, t })`: the steps from the opened link to the state.
  */
-export async function captureScene(scene, variantName, { browser, appUrl }) {
+export async function captureScene(scene, variantName, { browser, appUrl, tournamentEntries }) {
   const variant = VARIANTS[variantName];
   const localStorage = await createStorageEntries(scene, variant);
+  if (!scene.isFirestoreBlocked) localStorage.push(...tournamentEntries);
   const context = await browser.newContext({
     viewport: variant.viewport,
     colorScheme: variant.colorScheme,
@@ -70,7 +87,9 @@ export async function captureScene(scene, variantName, { browser, appUrl }) {
     if (scene.isFirestoreBlocked) await page.route(/google\.firestore/, () => {});
     await page.goto(`${appUrl}/${scene.path}`, { timeout: 120_000 });
     await page.locator('[role=button], [role=tab]').first().waitFor({ state: 'attached' });
-    if (!scene.isFirestoreBlocked) await page.waitForFunction("localStorage['noventa.players']");
+    if (scene.userId && !scene.isFirestoreBlocked) {
+      await page.waitForFunction("localStorage['noventa.session']");
+    }
     await scene.prepare?.({ page, t: createI18n(variant.language).t });
     await page.waitForTimeout(SETTLE_DELAY_MS);
     await page.screenshot({ path: `screenshots/${scene.name}.${variantName}.png` });

@@ -3,7 +3,7 @@ import { test } from '@playwright/test';
 import { PREVIEW_URL } from '../../dev/previewServer';
 import { groupBy } from '../../domain/collections';
 import { seedBackend } from '../e2e/backend';
-import { captureScene, VARIANTS } from './captureScene';
+import { captureScene, readTournamentEntries, VARIANTS } from './captureScene';
 import { scenes as accountScenes } from './scenes/accounts';
 import { scenes as assistantScenes } from './scenes/assistant';
 import { scenes as matchScenes } from './scenes/matches';
@@ -33,13 +33,20 @@ function getVariantBatches({ userId }) {
 
 for (const [startTime, scenes] of groupBy(allScenes, (scene) => scene.startTime ?? 'group-stage')) {
   test.describe(startTime, () => {
-    test.beforeAll(() => seedBackend(startTime));
+    let tournamentEntries;
+
+    test.beforeAll(async ({ browser }) => {
+      await seedBackend(startTime);
+      tournamentEntries = await readTournamentEntries(browser, PREVIEW_URL);
+    });
 
     for (const scene of scenes) {
       test(scene.name, async ({ browser }) => {
         for (const variantNames of getVariantBatches(scene)) {
           await Promise.all(
-            variantNames.map((name) => captureScene(scene, name, { browser, appUrl: PREVIEW_URL })),
+            variantNames.map((name) =>
+              captureScene(scene, name, { browser, appUrl: PREVIEW_URL, tournamentEntries }),
+            ),
           );
         }
       });
