@@ -54,6 +54,8 @@ export function ScoreStepper({
           color={goals === undefined ? 'textMuted' : 'textPrimary'}
           align="center"
           maxFontSizeMultiplier={1}
+          numberOfLines={1}
+          adjustsFontSizeToFit
           style={styles.goals}
         >
           {goals ?? '–'}
