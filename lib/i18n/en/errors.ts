@@ -21,7 +21,6 @@ export const errors = {
   POOL_LIMIT_REACHED: 'You are already in 20 pools. Leave one to make room.',
   POOL_NOT_FOUND: 'This pool no longer exists, or you are not in it.',
   REMOVED_FROM_POOL: 'You were removed from this pool. Ask its owner for a new code.',
-  PREDICTION_LOCKED: 'This match locked before your change was saved.',
   QUESTION_LIMIT_REACHED: 'You have used all of today’s questions.',
   ASSISTANT_UNAVAILABLE: 'The assistant is not available right now.',
   ASSISTANT_FAILED: 'The assistant couldn’t answer. Try again; this question was not counted.',

@@ -23,7 +23,6 @@ export const errors: typeof english = {
   POOL_LIMIT_REACHED: 'Ya estás en 20 quinielas. Sal de una para hacer sitio.',
   POOL_NOT_FOUND: 'Esta quiniela ya no existe o no participas en ella.',
   REMOVED_FROM_POOL: 'Te quitaron de esta quiniela. Pide un código nuevo a quien la administra.',
-  PREDICTION_LOCKED: 'El partido se cerró antes de guardar tu cambio.',
   QUESTION_LIMIT_REACHED: 'Has usado todas las preguntas de hoy.',
   ASSISTANT_UNAVAILABLE: 'El asistente no está disponible ahora.',
   ASSISTANT_FAILED:

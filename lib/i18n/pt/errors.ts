@@ -23,7 +23,6 @@ export const errors: typeof english = {
   POOL_LIMIT_REACHED: 'Você já está em 20 bolões. Saia de um para abrir espaço.',
   POOL_NOT_FOUND: 'Este bolão não existe mais ou você não participa dele.',
   REMOVED_FROM_POOL: 'Você foi removido deste bolão. Peça um novo código ao dono.',
-  PREDICTION_LOCKED: 'O jogo fechou antes de a sua alteração ser salva.',
   QUESTION_LIMIT_REACHED: 'Você usou todas as perguntas de hoje.',
   ASSISTANT_UNAVAILABLE: 'O assistente não está disponível no momento.',
   ASSISTANT_FAILED:
