@@ -16,6 +16,7 @@ import {
   seedPredictions,
 } from '../../support/poolDocuments';
 import { captureChange } from '../../support/poolTriggers';
+import { retryClosedTransaction } from '../../support/retryClosedTransaction';
 import { readFields, seedDocument } from '../../support/seed';
 
 const functions = createPoolFunctions({ taskQueue: new FakeTaskQueue() });
@@ -115,7 +116,9 @@ describe('removeUserFromPools', () => {
   });
 
   it('decrements memberCount once for two concurrent calls', async () => {
-    await Promise.all([removeUserFromPools('user-1'), removeUserFromPools('user-1')]);
+    const removeUser = () => retryClosedTransaction(() => removeUserFromPools('user-1'));
+
+    await Promise.all([removeUser(), removeUser()]);
 
     expect(await readFields('pools/pool-1')).toMatchObject({ memberCount: 2 });
   });

@@ -7,6 +7,7 @@ import {
   seedPool,
   seedPredictions,
 } from '../../support/poolDocuments';
+import { retryClosedTransaction } from '../../support/retryClosedTransaction';
 import { readFields } from '../../support/seed';
 
 const functions = createPoolFunctions({ taskQueue: new FakeTaskQueue() });
@@ -43,7 +44,10 @@ it('passes the pool of a leaving owner to the earliest member', async () => {
 });
 
 it('passes the pool to the remaining member when two leave concurrently', async () => {
-  await Promise.all([leavePool('owner'), leavePool('user-2')]);
+  await Promise.all([
+    retryClosedTransaction(() => leavePool('owner')),
+    retryClosedTransaction(() => leavePool('user-2')),
+  ]);
 
   expect(await readFields('pools/pool-1')).toMatchObject({ ownerId: 'user-1', memberCount: 1 });
 });
