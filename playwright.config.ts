@@ -16,11 +16,10 @@ export default defineConfig({
     hasTouch: true,
     isMobile: true,
     actionTimeout: 60_000,
-    screenshot: 'only-on-failure',
     launchOptions: getChromiumLaunchOptions(),
   },
   projects: [
-    { name: 'e2e', testDir: 'test/e2e' },
+    { name: 'e2e', testDir: 'test/e2e', use: { screenshot: 'only-on-failure' } },
     { name: 'screenshots', testDir: 'test/screenshots' },
   ],
 });

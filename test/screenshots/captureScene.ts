@@ -14,6 +14,7 @@ const TOURNAMENT_KEYS = [
   'noventa.players',
   'noventa.matches',
   'noventa.standings',
+  'noventa.sync',
 ];
 
 export const VARIANTS = {

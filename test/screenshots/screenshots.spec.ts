@@ -1,4 +1,5 @@
-import { test } from '@playwright/test';
+import { expect, test } from '@playwright/test';
+import { limitAsync } from 'es-toolkit';
 
 import { PREVIEW_URL } from '../../dev/previewServer';
 import { groupBy } from '../../domain/collections';
@@ -24,32 +25,28 @@ const allScenes = [
   ...premiumScenes,
 ];
 
-// A signed-in user's language is stored in the profile, so only one can be captured at a time.
-function getVariantBatches({ userId }) {
-  const variantNames = Object.keys(VARIANTS);
-  if (!userId) return [variantNames];
-  return groupBy(variantNames, (name) => VARIANTS[name].language).values();
-}
+const CONCURRENT_SCENE_COUNT = 5;
 
-for (const [startTime, scenes] of groupBy(allScenes, (scene) => scene.startTime ?? 'group-stage')) {
-  test.describe(startTime, () => {
-    let tournamentEntries;
+const sceneNamePattern = new RegExp(process.env.SCENES ?? '');
+const selectedScenes = allScenes.filter(({ name }) => sceneNamePattern.test(name));
+const scenesByStartTime = groupBy(selectedScenes, (scene) => scene.startTime ?? 'group-stage');
+const captureSceneWithLimit = limitAsync(captureScene, CONCURRENT_SCENE_COUNT);
 
-    test.beforeAll(async ({ browser }) => {
-      await seedBackend(startTime);
-      tournamentEntries = await readTournamentEntries(browser, PREVIEW_URL);
-    });
+for (const [startTime, scenes] of scenesByStartTime) {
+  test(`captures the scenes at ${startTime}`, async ({ browser }) => {
+    test.setTimeout(0);
+    await seedBackend(startTime);
+    const tournamentEntries = await readTournamentEntries(browser, PREVIEW_URL);
+    const options = { browser, appUrl: PREVIEW_URL, tournamentEntries };
 
-    for (const scene of scenes) {
-      test(scene.name, async ({ browser }) => {
-        for (const variantNames of getVariantBatches(scene)) {
-          await Promise.all(
-            variantNames.map((name) =>
-              captureScene(scene, name, { browser, appUrl: PREVIEW_URL, tournamentEntries }),
-            ),
-          );
-        }
-      });
+    // A signed-in user's language is stored in the profile, so variants run one after another.
+    for (const variantName of Object.keys(VARIANTS)) {
+      await Promise.all(
+        scenes.map((scene) => {
+          const capture = captureSceneWithLimit(scene, variantName, options);
+          return expect.soft(capture, `${scene.name}.${variantName}`).resolves.toBeUndefined();
+        }),
+      );
     }
   });
 }
