@@ -26,7 +26,9 @@ async function listLeaderboardNames(page) {
     .map((label) => label.split(', ')[1]);
 }
 
-test.beforeEach(() => seedBackend('group-stage'));
+// The tests share one replay, which only moves forward.
+test.describe.configure({ mode: 'serial' });
+test.beforeAll(() => seedBackend('group-stage'));
 
 test('a goal reaches Home without a reload', async ({ page }) => {
   await startAsGuest(page);
