@@ -48,7 +48,11 @@ export function buildHomeSections(
   now: number,
 ): HomeSections {
   const todayStart = getDayStart(now);
-  const days = groupMatchesByDay(matches.filter((match) => !isMatchInPlay(match)));
+  const liveMatches = matches.filter(isMatchInPlay);
+  const phase = getTournamentPhase(matches, now);
+  // A match with a card of its own is not repeated in the list of its day.
+  const featuredMatches = phase.name === 'BEFORE_KICKOFF' ? [phase.openingMatch] : liveMatches;
+  const days = groupMatchesByDay(matches.filter((match) => !featuredMatches.includes(match)));
   const todayMatches = days.find(({ dayStart }) => dayStart === todayStart)?.matches ?? [];
   const previousDay = days.filter(({ dayStart }) => dayStart < todayStart).at(-1);
   const nextDay = days.find(({ dayStart }) => dayStart > todayStart);
@@ -61,7 +65,7 @@ export function buildHomeSections(
   );
 
   return {
-    liveMatches: matches.filter(isMatchInPlay),
+    liveMatches,
     todayMatches: [...upcomingToday, ...endedToday],
     followedMatches: upcomingMatches.filter((match) => nextFollowedMatches.includes(match)),
     latestResults: endedToday.length === 0 && previousDay ? previousDay.matches : [],

@@ -54,6 +54,10 @@ describe('buildHomeSections', () => {
     expect(listIds(buildSectionsAt(GROUP_STAGE, ['CZE', 'MEX']).followedMatches)).toEqual(['M053']);
   });
 
+  it('lists the matches after the opening match before the tournament', () => {
+    expect(listIds(buildSectionsAt('2026-06-11T16:00Z').nextMatches)).toEqual(['M002', 'M003']);
+  });
+
   it('lists the previous match day on a rest day', () => {
     expect(listIds(buildSectionsAt(REST_DAY).latestResults)).toEqual(['M102']);
   });
