@@ -107,5 +107,5 @@ const styles = StyleSheet.create({
   team: { width: '33%', alignItems: 'center', gap: 6 },
   result: { flex: 1, alignItems: 'center', gap: SPACING.xxs },
   scorers: { flexDirection: 'row', justifyContent: 'space-between' },
-  scorerColumn: { minWidth: '33%', maxWidth: '48%' },
+  scorerColumn: { minWidth: '33%', maxWidth: '50%', paddingHorizontal: SPACING.sm },
 });

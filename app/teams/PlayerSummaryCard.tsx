@@ -14,6 +14,7 @@ import { SpringPressable } from '../../components/SpringPressable';
 import { SPACING } from '../../constants/theme';
 import type { Player } from '../../domain/tournament/player';
 import { useClockValue } from '../../hooks/useClock';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useTeamName } from '../../hooks/useTeamName';
 import { describePlayerTotals } from '../../lib/i18n/playerTotals';
 import { FollowButton } from '../favourites/FollowButton';
@@ -23,6 +24,7 @@ import { StatisticTiles } from './StatisticTiles';
 export function PlayerSummaryCard({ player }: { player: Player }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowLayout();
   const { teamId, yellow, red } = player;
   const teamName = useTeamName(teamId);
   const age = useClockValue((now) => differenceInYears(now, parseISO(player.birthDate)));
@@ -39,7 +41,12 @@ export function PlayerSummaryCard({ player }: { player: Player }): ReactElement 
       <View style={styles.identity}>
         <ShirtTile player={player} size={64} />
         <View style={styles.text}>
-          <AppText role="heading" variant="screenTitle" numberOfLines={3} adjustsFontSizeToFit>
+          <AppText
+            role="heading"
+            variant={isNarrow ? 'cardTitle' : 'screenTitle'}
+            numberOfLines={2}
+            adjustsFontSizeToFit
+          >
             {player.name}
           </AppText>
           <SpringPressable
