@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
@@ -74,6 +75,13 @@ export function JoinPoolScreen({ navigation, route }: StackScreenProps<'JoinPool
     >
       <ScrollContent>
         {!isConnected && <PoolOfflineBanner />}
+        {linkedCode !== null && (
+          <EmptyState
+            illustration="trophy"
+            title={t('pools.join.invitedTitle')}
+            message={t('pools.join.invitedMessage')}
+          />
+        )}
         <InviteCodeField
           control={control}
           autoFocus={linkedCode === null}

@@ -16,6 +16,7 @@ import { RADIUS, SPACING } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useAppSelector } from '../../hooks/useStore';
+import { selectIsOnline } from '../../store/device';
 import { selectPrivatePoolIds } from '../../store/pools';
 import { usePoolLeaderboard } from './hooks/usePoolLeaderboard';
 import { usePool } from './hooks/usePools';
@@ -87,6 +88,7 @@ function PoolRows({
   poolIds: string[];
 }): ReactElement {
   const { t } = useTranslation();
+  const isOnline = useAppSelector(selectIsOnline);
   const [isExpanded, setIsExpanded] = useState(false);
   const visiblePoolIds = isExpanded ? poolIds : poolIds.slice(0, COLLAPSED_POOL_COUNT);
   const { data: firstPool, errorCode, retry } = usePool(firstPoolId);
@@ -95,7 +97,15 @@ function PoolRows({
   if (firstPool === undefined && errorCode === 'NETWORK_UNAVAILABLE') {
     return (
       <Card style={styles.emptyCard}>
-        <ErrorState errorCode={errorCode} onRetry={retry} />
+        {isOnline ? (
+          <ErrorState errorCode={errorCode} onRetry={retry} />
+        ) : (
+          <EmptyState
+            illustration="offline"
+            title={t('common.loadFailed')}
+            message={t('pools.offline.message')}
+          />
+        )}
       </Card>
     );
   }

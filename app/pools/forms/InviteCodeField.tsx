@@ -33,6 +33,7 @@ export function InviteCodeField({
   const dispatch = useAppDispatch();
   const { showError } = useToast();
   const { field, fieldState } = useController({ control, name: 'code' });
+  const needsCode = parseInviteCode(field.value) === null || errorMessage !== undefined;
 
   function changeText(text: string): void {
     field.onChange(parseInviteCode(text) ?? text);
@@ -49,8 +50,8 @@ export function InviteCodeField({
       <TextField
         ref={field.ref}
         label={t('pools.invite.code')}
-        placeholder="••••••"
-        hint={t('pools.join.hint')}
+        placeholder="––––––"
+        hint={needsCode ? t('pools.join.hint') : undefined}
         errorMessage={fieldState.error ? t('pools.join.required') : errorMessage}
         value={field.value}
         maxLength={MAX_INVITE_TEXT_LENGTH}
@@ -66,12 +67,14 @@ export function InviteCodeField({
         onSubmitEditing={() => onSubmit()}
         style={styles.input}
       />
-      <Button
-        label={t('pools.join.paste')}
-        variant="secondary"
-        icon="clipboard-outline"
-        onPress={() => getStringAsync().then(pasteText, showError)}
-      />
+      {needsCode && (
+        <Button
+          label={t('pools.join.paste')}
+          variant="secondary"
+          icon="clipboard-outline"
+          onPress={() => getStringAsync().then(pasteText, showError)}
+        />
+      )}
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View, type ViewToken } from 'react-native';
 
-import { RADIUS, SPACING } from '../../../constants/theme';
+import { ACCENT_FILLS, RADIUS, SPACING } from '../../../constants/theme';
 import type { LeaderboardEntry } from '../../../domain/pools/provisionalRanking';
 import { useAppSelector } from '../../../hooks/useStore';
 import { useTheme } from '../../../hooks/useTheme';
@@ -78,12 +78,7 @@ export function LeaderboardList({
         }
       />
       {pinnedEntry && (
-        <View
-          style={[
-            styles.pinnedRow,
-            { backgroundColor: colors.surfaceVariant, borderColor: colors.pools },
-          ]}
-        >
+        <View style={[styles.pinnedRow, { backgroundColor: colors.surfaceVariant }]}>
           <LeaderboardRow entry={pinnedEntry} isOwn />
         </View>
       )}
@@ -102,6 +97,7 @@ const styles = StyleSheet.create({
     marginHorizontal: SPACING.lg - 1,
     marginVertical: SPACING.xs,
     borderWidth: 1,
+    borderColor: ACCENT_FILLS.pools,
     borderRadius: RADIUS.banner,
   },
 });

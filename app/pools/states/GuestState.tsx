@@ -22,8 +22,9 @@ export function GuestState(): ReactElement {
 
 /** Replaces a screen that needs an account. */
 export function GuestScreen({ title }: { title?: string }): ReactElement {
+  const { t } = useTranslation();
   return (
-    <Screen header={<Header title={title} />}>
+    <Screen header={<Header title={title ?? t('common.tabs.Pools')} />}>
       <ScrollContent>
         <GuestState />
       </ScrollContent>

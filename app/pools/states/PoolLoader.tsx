@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/EmptyState';
 import { Header } from '../../../components/Header';
 import { Screen } from '../../../components/Screen';
+import { ScrollContent } from '../../../components/ScrollContent';
 import { GLOBAL_POOL_ID } from '../../../domain/pools/pool';
 import { documentIdSchema } from '../../../domain/text';
 import { useAppSelector } from '../../../hooks/useStore';
@@ -28,16 +29,18 @@ function PoolNotFoundScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <Screen header={<Header />}>
-      <EmptyState
-        illustration="search"
-        title={t('pools.notFound.title')}
-        message={t('errors.POOL_NOT_FOUND')}
-        action={{
-          label: t('pools.notFound.action'),
-          onPress: () => navigation.dispatch(StackActions.popTo('Main', { screen: 'Pools' })),
-        }}
-      />
+    <Screen header={<Header title={t('common.tabs.Pools')} />}>
+      <ScrollContent>
+        <EmptyState
+          illustration="search"
+          title={t('pools.notFound.title')}
+          message={t('errors.POOL_NOT_FOUND')}
+          action={{
+            label: t('pools.notFound.action'),
+            onPress: () => navigation.dispatch(StackActions.popTo('Main', { screen: 'Pools' })),
+          }}
+        />
+      </ScrollContent>
     </Screen>
   );
 }

@@ -36,8 +36,9 @@ export function SubscriptionFallbackScreen({
   title,
   subscription,
 }: SubscriptionFallbackProps & { title?: string }): ReactElement {
+  const { t } = useTranslation();
   return (
-    <Screen header={<Header title={title} />}>
+    <Screen header={<Header title={title ?? t('common.tabs.Pools')} />}>
       <ScrollContent>
         <SubscriptionFallback subscription={subscription} />
       </ScrollContent>

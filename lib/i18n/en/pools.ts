@@ -57,6 +57,8 @@ export const pools = {
   },
   join: {
     title: 'Join a pool',
+    invitedTitle: 'You’re invited',
+    invitedMessage: 'Predict the scores, and watch the ranking move during each match.',
     hint: 'Type the 6 characters, or paste the whole invite.',
     required: 'Enter the 6-character code.',
     paste: 'Paste invite',

@@ -61,6 +61,8 @@ export const pools: typeof english = {
   },
   join: {
     title: 'Unirse a una quiniela',
+    invitedTitle: 'Tienes una invitación',
+    invitedMessage: 'Pronostica y mira cómo cambia la clasificación en cada partido.',
     hint: 'Escribe los 6 caracteres o pega la invitación completa.',
     required: 'Escribe el código de 6 caracteres.',
     paste: 'Pegar invitación',

@@ -59,6 +59,8 @@ export const pools: typeof english = {
   },
   join: {
     title: 'Entrar em um bolão',
+    invitedTitle: 'Você tem um convite',
+    invitedMessage: 'Dê seus palpites e veja a classificação mudar durante cada jogo.',
     hint: 'Digite os 6 caracteres ou cole o convite inteiro.',
     required: 'Digite o código de 6 caracteres.',
     paste: 'Colar convite',
