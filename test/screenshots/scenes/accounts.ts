@@ -72,7 +72,7 @@ export const scenes = [
     name: 'email-address-error',
     path: 'sign-in',
     async prepare(context) {
-      await rejectCallable(context.page, 'requestSignInLink', 'MAIL_UNAVAILABLE');
+      await rejectCallable(context, 'requestSignInLink', 'MAIL_UNAVAILABLE');
       await submitAddress(context);
     },
   },

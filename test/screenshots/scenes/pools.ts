@@ -67,7 +67,13 @@ export const scenes = [
     path: 'pools',
     prepare: (context) => pressButton(context, 'pools.scoring.title'),
   },
-  { name: 'pools-after-final', path: 'pools', startTime: 'after-final', ...PREMIUM_MEMBER },
+  {
+    name: 'pools-after-final',
+    path: 'pools',
+    startTime: 'after-final',
+    ...PREMIUM_MEMBER,
+    prepare: waitForGlobalRank,
+  },
   { name: 'create-pool', path: 'create-pool', ...OWNER },
   {
     name: 'create-pool-invalid',
