@@ -13,6 +13,10 @@ it('opens at the day of the final after the tournament', () => {
   expect(screen.getByRole('button', { name: 'Sunday 19 July' })).toBeSelected();
 });
 
+it('names the round of a finished knockout day', () => {
+  expect(screen.getByText('Final')).toBeOnTheScreen();
+});
+
 it('selects a pressed date', () => {
   fireEvent.press(screen.getByRole('button', { name: 'Thursday 11 June' }));
 

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
@@ -21,9 +22,12 @@ interface MatchDaySectionProps {
 }
 
 export function MatchDaySection({ day, todayStart }: MatchDaySectionProps): ReactElement {
+  const { t } = useTranslation();
   const { formatLongDate, formatRelativeDay } = useFormatters();
   const date = formatLongDate(day.dayStart);
   const relativeDay = formatRelativeDay(day.dayStart, todayStart);
+  const stages = new Set(day.matches.map(({ stage }) => stage));
+  const knockoutStages = [...stages].filter((stage) => stage !== 'GROUP');
   return (
     <View style={{ height: getMatchDayHeight(day) }}>
       <View style={styles.header}>
@@ -33,8 +37,12 @@ export function MatchDaySection({ day, todayStart }: MatchDaySectionProps): Reac
           color="textMuted"
           numberOfLines={1}
           adjustsFontSizeToFit
+          style={styles.date}
         >
           {relativeDay ? `${relativeDay} · ${date}` : date}
+        </AppText>
+        <AppText variant="label" color="textSecondary">
+          {knockoutStages.map((stage) => t(`common.shortStages.${stage}`)).join(' · ')}
         </AppText>
       </View>
       <MatchListCard matches={day.matches} />
@@ -45,8 +53,11 @@ export function MatchDaySection({ day, todayStart }: MatchDaySectionProps): Reac
 const styles = StyleSheet.create({
   header: {
     height: HEADER_HEIGHT,
-    justifyContent: 'flex-end',
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: SPACING.xs,
     paddingHorizontal: SPACING.xs,
     paddingBottom: SPACING.sm,
   },
+  date: { flex: 1 },
 });
