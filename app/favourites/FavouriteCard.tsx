@@ -60,9 +60,7 @@ function NextMatchRow({ teamId }: { teamId: string }): ReactElement {
   const finish = getTournamentFinish(matches, teamId);
   return (
     <AppText variant="footnote" color="textMuted" style={styles.noMatch}>
-      {finish
-        ? `${t('teams.noMoreMatches')} · ${t(`teams.finishes.${finish}`)}`
-        : t('teams.nextMatchUnknown')}
+      {finish ? t(`teams.finishes.${finish}`) : t('teams.nextMatchUnknown')}
     </AppText>
   );
 }

@@ -47,7 +47,7 @@ export const common: typeof english = {
   },
   stages: {
     GROUP: 'Fase de grupos',
-    R32: 'Dieciseisavos de final',
+    R32: '16avos de final',
     R16: 'Octavos de final',
     QF: 'Cuartos de final',
     SF: 'Semifinales',

@@ -74,7 +74,7 @@ export const matches: typeof english = {
       'Los jugadores aparecen en filas según su posición inscrita, que puede diferir de la formación.',
     captain: '{{name}} (c)',
     bench: 'Suplentes · {{team}}',
-    coach: 'Entrenador',
+    coach: 'Técnico',
     cameOn: '{{position}} · Entró al {{minute}}',
     empty: {
       title: 'Aún no hay alineaciones',

@@ -11,7 +11,7 @@ export const teams: typeof english = {
   scored: 'A favor',
   conceded: 'En contra',
   worldRanking: 'Ranking',
-  coach: 'Entrenador: {{name}}',
+  coach: 'Técnico: {{name}}',
   nextMatches_one: 'Próximo partido',
   nextMatches_other: 'Próximos partidos',
   playingNow: 'Jugando ahora',

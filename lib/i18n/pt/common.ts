@@ -75,7 +75,7 @@ export const common: typeof english = {
     halfTimeShort: 'Intervalo',
     fullTime: 'Encerrado',
     fullTimeShort: 'Fim',
-    extraTime: 'Após prorrogação',
+    extraTime: 'Na prorrogação',
     extraTimeShort: 'Prorr.',
     extraTimeBreak: 'Pausa',
     shootout: 'Pênaltis',
