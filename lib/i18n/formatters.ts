@@ -58,9 +58,11 @@ export function createFormatters(language: Language, t: TFunction): Formatters {
       const days = Math.floor(totalMinutes / (24 * 60));
       const hours = Math.floor(totalMinutes / 60) % 24;
       const minutes = totalMinutes % 60;
-      if (days > 0) return t('common.duration.days', { days, hours });
-      if (hours > 0) return t('common.duration.hours', { hours, minutes });
-      return t('common.duration.minutes', { minutes });
+      const parts: string[] = [];
+      if (days > 0) parts.push(t('common.duration.days', { days }));
+      if (hours > 0) parts.push(t('common.duration.hours', { hours }));
+      if (minutes > 0 && days === 0) parts.push(t('common.duration.minutes', { minutes }));
+      return parts.join(' ');
     },
     formatNumber: (value, fractionDigitCount = 0) =>
       value.toLocaleString(locale.code, {

@@ -32,8 +32,8 @@ export const common = {
     full: 'd MMMM yyyy',
   },
   duration: {
-    days: '{{days}} d {{hours}} h',
-    hours: '{{hours}} h {{minutes}} min',
+    days: '{{days}} d',
+    hours: '{{hours}} h',
     minutes: '{{minutes}} min',
   },
   tabs: {

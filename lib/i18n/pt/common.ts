@@ -34,8 +34,8 @@ export const common: typeof english = {
     full: "d 'de' MMMM 'de' yyyy",
   },
   duration: {
-    days: '{{days}} d {{hours}} h',
-    hours: '{{hours}} h {{minutes}} min',
+    days: '{{days}} d',
+    hours: '{{hours}} h',
     minutes: '{{minutes}} min',
   },
   tabs: {

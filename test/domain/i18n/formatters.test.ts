@@ -27,7 +27,9 @@ it.each([
 
 it.each([
   [10_000, '1 min'],
+  [7_200_000, '2 h'],
   [8_160_000, '2 h 16 min'],
+  [87_000_000, '1 d'],
   [273_600_000, '3 d 4 h'],
 ])('formats a duration of %d ms', (durationMs, expected) => {
   expect(getFormatters('en').formatDuration(durationMs)).toBe(expected);
