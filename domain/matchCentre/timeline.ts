@@ -4,7 +4,7 @@ import { isGoalEvent, type MatchEvent } from '../tournament/matchEvent';
 type PeriodEnd = 'HALF_TIME' | 'REGULATION_TIME' | 'FULL_TIME' | 'EXTRA_TIME';
 
 /** `score` is the score directly after the item. */
-export type TimelineItem =
+type TimelineItem =
   | { kind: 'EVENT'; id: string; event: MatchEvent; score: Score }
   | { kind: 'PERIOD_END'; id: PeriodEnd; score: Score };
 
