@@ -8,6 +8,8 @@ import { getSourceKey, type ReportKind } from '../../domain/reports/aiReport';
 import { getReportAvailability } from '../../domain/reports/availability';
 import type { Match } from '../../domain/tournament/match';
 import { useClockValue } from '../../hooks/useClock';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectIsOnline } from '../../store/device';
 import { ReportCard } from './ReportCard';
 import { ReportSkeleton } from './ReportSkeleton';
 import { ReportText } from './ReportText';
@@ -22,9 +24,17 @@ interface ReportSectionProps {
 
 function AvailableReport({ match, kind }: ReportSectionProps): ReactElement {
   const { t } = useTranslation();
+  const isOnline = useAppSelector(selectIsOnline);
   const { data: report, errorCode, retry } = useReport(match, kind);
 
   if (report) return <ReportText report={report} />;
+  if (!isOnline) {
+    return (
+      <ReportCard icon="cloud-offline" accent="pools" title={t('reports.states.OFFLINE.title')}>
+        <AppText color="textSecondary">{t('reports.states.OFFLINE.message')}</AppText>
+      </ReportCard>
+    );
+  }
   if (errorCode !== null) {
     return (
       <Card>

@@ -114,7 +114,7 @@ describe('the analysis', () => {
   it('loads when the connection returns', async () => {
     await seedReport(buildMatch(), ANALYSIS);
     const { networkMonitor } = await openAnalysis(buildMatch(), { isOnline: false });
-    await screen.findByText('No connection. Check your internet and try again.');
+    await findHeading('You’re offline');
 
     await networkMonitor.setIsOnline(true);
 

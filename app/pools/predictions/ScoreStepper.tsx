@@ -9,6 +9,7 @@ import { SPACING } from '../../../constants/theme';
 import { MAX_PREDICTED_GOALS } from '../../../domain/pools/prediction';
 import { stepScore } from '../../../domain/pools/predictionEditing';
 import { getTeamId, type Match, type Score, type Side } from '../../../domain/tournament/match';
+import { useIsNarrowLayout } from '../../../hooks/useIsNarrowLayout';
 import { useTeamName } from '../../../hooks/useTeamName';
 
 interface ScoreStepperProps {
@@ -31,13 +32,19 @@ export function ScoreStepper({
   const { t } = useTranslation();
   const teamId = getTeamId(match, side);
   const team = useTeamName(teamId);
+  const isNarrow = useIsNarrowLayout();
   const goals = score?.[side];
 
   return (
     <View style={styles.stepper}>
       <View style={styles.team}>
         <Flag teamId={teamId} />
-        <AppText variant="rowTitle" numberOfLines={2} adjustsFontSizeToFit style={styles.teamName}>
+        <AppText
+          variant={isNarrow ? 'label' : 'rowTitle'}
+          numberOfLines={2}
+          adjustsFontSizeToFit
+          style={styles.teamName}
+        >
           {team}
         </AppText>
       </View>

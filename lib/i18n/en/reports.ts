@@ -68,6 +68,10 @@ export const reports = {
       title: 'Match cancelled',
       message: 'A cancelled match has no analysis or summary.',
     },
+    OFFLINE: {
+      title: 'You’re offline',
+      message: 'The text appears here as soon as you are online.',
+    },
     FAILED: {
       title: 'No summary yet',
       message: 'We couldn’t write it just now. Please try again.',

@@ -2,7 +2,7 @@ import type { predictions as english } from '../en/predictions';
 
 export const predictions: typeof english = {
   title: 'Pronosticar',
-  rules: 'Marcador exacto, 3 puntos; resultado correcto, 1. Solo los 90 minutos.',
+  rules: '3 pts por marcador exacto y 1 por resultado correcto. Solo cuentan los 90 minutos.',
   upcoming: 'Próximos',
   results: 'Resultados',
   scope: {

@@ -72,6 +72,10 @@ export const reports: typeof english = {
       title: 'Partido cancelado',
       message: 'Un partido cancelado no tiene análisis ni resumen.',
     },
+    OFFLINE: {
+      title: 'Estás sin conexión',
+      message: 'El texto aparecerá aquí en cuanto te conectes.',
+    },
     FAILED: {
       title: 'Aún no hay resumen',
       message: 'No pudimos escribirlo ahora. Inténtalo de nuevo.',

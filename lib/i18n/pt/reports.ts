@@ -71,6 +71,10 @@ export const reports: typeof english = {
       title: 'Jogo cancelado',
       message: 'Um jogo cancelado não tem análise nem resumo.',
     },
+    OFFLINE: {
+      title: 'Você está sem internet',
+      message: 'O texto aparece aqui assim que você estiver online.',
+    },
     FAILED: {
       title: 'Ainda sem resumo',
       message: 'Não foi possível escrevê-lo agora. Tente de novo.',
