@@ -8,12 +8,12 @@ import { Logo } from '../../components/Logo';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SPACING } from '../../constants/theme';
+import { useIsShortLayout } from '../../hooks/useIsShortLayout';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectPendingAction } from '../../store/session';
 import { FeatureList } from './FeatureList';
 import { LegalNotice } from './LegalNotice';
 import { SignInOptions } from './SignInOptions';
-import { useIsShortLayout } from './useIsShortLayout';
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation();

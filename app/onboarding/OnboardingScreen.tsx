@@ -8,12 +8,12 @@ import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SpringPressable } from '../../components/SpringPressable';
 import { MIN_TOUCH_SIZE, SPACING } from '../../constants/theme';
+import { useIsShortLayout } from '../../hooks/useIsShortLayout';
 import { useAppDispatch } from '../../hooks/useStore';
 import { completeOnboarding } from '../../store/settings';
 import { FeatureList } from '../accounts/FeatureList';
 import { LegalNotice } from '../accounts/LegalNotice';
 import { SignInOptions } from '../accounts/SignInOptions';
-import { useIsShortLayout } from '../accounts/useIsShortLayout';
 import { LanguageControl } from '../settings/LanguageControl';
 
 export function OnboardingScreen(): ReactElement {

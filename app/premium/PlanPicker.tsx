@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
@@ -8,11 +8,9 @@ import { Icon } from '../../components/Icon';
 import { Skeleton } from '../../components/Skeleton';
 import { SpringPressable } from '../../components/SpringPressable';
 import { ACCENT_FILLS, RADIUS, SPACING } from '../../constants/theme';
+import { useIsShortLayout } from '../../hooks/useIsShortLayout';
 import { playSelectionHaptic } from '../../lib/device/haptics';
 import type { Plan } from '../../lib/services/Billing';
-
-// In a shorter window the footer would hide the second plan, so the plans share one row.
-const MIN_STACKED_WINDOW_HEIGHT = 800;
 
 interface PlanPickerProps {
   plans: Plan[];
@@ -20,13 +18,9 @@ interface PlanPickerProps {
   onSelect(planId: string): void;
 }
 
-function useIsSingleRow(): boolean {
-  return useWindowDimensions().height < MIN_STACKED_WINDOW_HEIGHT;
-}
-
 export function PlanPicker({ plans, selectedPlanId, onSelect }: PlanPickerProps): ReactElement {
   const { t } = useTranslation();
-  const isSingleRow = useIsSingleRow();
+  const isSingleRow = useIsShortLayout();
   return (
     <View role="radiogroup" style={[styles.list, isSingleRow && styles.singleRow]}>
       {plans.map(({ id, period, price }) => {
@@ -72,7 +66,7 @@ export function PlanPicker({ plans, selectedPlanId, onSelect }: PlanPickerProps)
 
 export function PlanPickerSkeleton(): ReactElement {
   const { t } = useTranslation();
-  const isSingleRow = useIsSingleRow();
+  const isSingleRow = useIsShortLayout();
   const planSkeleton = (
     <Card style={[styles.plan, isSingleRow && styles.fill]}>
       <Skeleton width={22} height={22} />

@@ -12,6 +12,7 @@ import { RADIUS, SPACING } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useIsPremium } from '../../hooks/useIsPremium';
+import { useIsShortLayout } from '../../hooks/useIsShortLayout';
 import { useAppSelector } from '../../hooks/useStore';
 import { useTheme } from '../../hooks/useTheme';
 import { selectProfile } from '../../store/session';
@@ -43,6 +44,7 @@ export function PremiumLayout({ footer, children }: PremiumLayoutProps): ReactEl
   const { t } = useTranslation();
   const { formatFullDate } = useFormatters();
   const isNarrow = useIsNarrowLayout();
+  const isShortLayout = useIsShortLayout();
   const premiumUntil = useAppSelector(selectProfile)?.premiumUntil;
   const inactiveStatus = premiumUntil ? 'expired' : 'free';
   const status = useIsPremium() ? 'active' : inactiveStatus;
@@ -65,8 +67,10 @@ export function PremiumLayout({ footer, children }: PremiumLayoutProps): ReactEl
             </AppText>
           </View>
         </View>
-        <BenefitTable />
+        {/* The plans must be visible without scrolling. */}
+        {!isShortLayout && <BenefitTable />}
         {children}
+        {isShortLayout && <BenefitTable />}
       </ScrollContent>
     </Screen>
   );

@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 const MIN_REGULAR_HEIGHT = 720;
 
-/** True when a full-size logo would push the content below the sign-in buttons. */
+/** True when a screen's regular layout would push its controls behind a tall footer. */
 export function useIsShortLayout(): boolean {
   const { height, fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
