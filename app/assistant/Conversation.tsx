@@ -1,5 +1,11 @@
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import {
+  FlatList,
+  StyleSheet,
+  View,
+  type LayoutChangeEvent,
+  type ListRenderItemInfo,
+} from 'react-native';
 
 import { AbuseReportSheet } from '../../components/AbuseReportSheet';
 import { CONTENT_STYLE } from '../../components/ScrollContent';
@@ -13,6 +19,7 @@ import {
   selectRemainingQuestionCount,
   type Question,
 } from '../../store/assistant';
+import { selectIsMotionReduced } from '../../store/device';
 import { AnswerBubble } from './AnswerBubble';
 import { LimitCard } from './LimitCard';
 import { PendingExchange } from './PendingExchange';
@@ -29,13 +36,31 @@ export function Conversation({ streamedText, onRetry }: ConversationProps): Reac
   const pendingQuestion = useAppSelector(selectPendingQuestion);
   const isAnswering = useAppSelector(selectIsAnswering);
   const isLimitReached = useAppSelector(selectRemainingQuestionCount) === 0;
+  const isMotionReduced = useAppSelector(selectIsMotionReduced);
   const [reportedMessage, setReportedMessage] = useState<ChatMessage | null>(null);
   const listRef = useRef<FlatList<ChatMessage>>(null);
+  const listHeightRef = useRef(Infinity);
   const newestFirstMessages = useMemo(() => [...messages].reverse(), [messages]);
 
   useEffect(() => {
     if (isAnswering) listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [isAnswering]);
+
+  // The first lines hold the answer itself, and a long answer would leave them above the screen.
+  function scrollToAnswerStart({ nativeEvent }: LayoutChangeEvent): void {
+    const offset = nativeEvent.layout.height + SPACING.md - listHeightRef.current;
+    if (offset > 0) listRef.current?.scrollToOffset({ offset, animated: !isMotionReduced });
+  }
+
+  function renderMessage({ item, index }: ListRenderItemInfo<ChatMessage>): ReactElement {
+    if (item.role === 'user') return <QuestionBubble text={item.text} />;
+    const isLastContent = index === 0 && pendingQuestion === null && !isLimitReached;
+    return (
+      <View onLayout={isLastContent ? scrollToAnswerStart : undefined}>
+        <AnswerBubble message={item} onReport={setReportedMessage} />
+      </View>
+    );
+  }
 
   return (
     <>
@@ -43,13 +68,10 @@ export function Conversation({ streamedText, onRetry }: ConversationProps): Reac
         ref={listRef}
         inverted
         data={newestFirstMessages}
-        renderItem={({ item }) =>
-          item.role === 'user' ? (
-            <QuestionBubble text={item.text} />
-          ) : (
-            <AnswerBubble message={item} onReport={setReportedMessage} />
-          )
-        }
+        renderItem={renderMessage}
+        onLayout={({ nativeEvent }) => {
+          listHeightRef.current = nativeEvent.layout.height;
+        }}
         ListHeaderComponent={
           <View style={styles.pending}>
             {pendingQuestion && (
