@@ -14,7 +14,10 @@ export function usePulseOpacity(): Animated.Value {
   const isMotionReduced = useAppSelector(selectIsMotionReduced);
 
   useEffect(() => {
-    if (!isForeground || isMotionReduced) return undefined;
+    if (!isForeground || isMotionReduced) {
+      opacity.setValue(1);
+      return undefined;
+    }
     const createFade = (toValue: number): Animated.CompositeAnimation =>
       Animated.timing(opacity, { toValue, duration: DURATION_MS.pulse, useNativeDriver: true });
     const pulse = Animated.loop(Animated.sequence([createFade(MIN_OPACITY), createFade(1)]));
