@@ -67,8 +67,8 @@ export const common: typeof english = {
     groupWinner: '1.º del Grupo {{group}}',
     groupRunnerUp: '2.º del Grupo {{group}}',
     thirdPlace: '3.º de {{groups}}',
-    matchWinner: 'Ganador del Partido {{number}}',
-    matchLoser: 'Perdedor del Partido {{number}}',
+    matchWinner: 'Ganador Partido {{number}}',
+    matchLoser: 'Perdedor Partido {{number}}',
   },
   status: {
     halfTime: 'Descanso',

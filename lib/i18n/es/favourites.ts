@@ -7,7 +7,7 @@ export const favourites: typeof english = {
   teams: 'Selecciones',
   players: 'Jugadores',
   notificationsFor: 'Notificaciones de {{name}}',
-  find: 'Buscar selecciones y jugadores',
+  find: 'Buscar a quién seguir',
   emptyTitle: 'Aún no tienes favoritos',
   emptyMessage:
     'Sigue a una selección o a un jugador para ver aquí su próximo partido y enterarte de cada gol.',
