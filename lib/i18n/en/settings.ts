@@ -43,7 +43,7 @@ export const settings = {
     title: 'About Noventa',
     version: 'Version {{version}}',
     unofficialNotice:
-      'Noventa is an unofficial fan app. It is not affiliated with or endorsed by FIFA or any team.',
+      'Noventa is an unofficial fan app. It is not affiliated with or endorsed by the tournament’s organisers or any team.',
     legal: 'Legal',
     credits: 'Data credits',
   },
@@ -56,7 +56,7 @@ export const settings = {
     results: 'Fixtures, results, squads, lineups, events and venues',
     statistics: 'Assists, possession, corners, fouls and offsides',
     analytics:
-      'Expected goals, shots, passes, phases of play and player statistics, selected and restructured from the World Cup 2026 Analytics Platform, which is based on public FIFA Training Centre reports',
+      'Expected goals, shots, passes, phases of play and player statistics, selected and restructured from the World Cup 2026 Analytics Platform, which is based on the organisers’ public post-match reports',
     teams: 'Rankings, colours, translated names, coaches and formations',
     thirdPlaces: 'Knockout pairings of third-placed teams',
     history: 'Past international results behind the forecasts',

@@ -45,7 +45,7 @@ export const settings: typeof english = {
     title: 'Acerca de Noventa',
     version: 'Versión {{version}}',
     unofficialNotice:
-      'Noventa es una app no oficial de aficionados, sin afiliación ni respaldo de la FIFA ni de ninguna selección.',
+      'Noventa es una app no oficial de aficionados, sin afiliación ni respaldo de la organización del torneo ni de ninguna selección.',
     legal: 'Información legal',
     credits: 'Créditos de los datos',
   },
@@ -58,7 +58,7 @@ export const settings: typeof english = {
     results: 'Partidos, resultados, planteles, alineaciones, jugadas y estadios',
     statistics: 'Asistencias, posesión, tiros de esquina, faltas y fueras de juego',
     analytics:
-      'Goles esperados, tiros, pases, fases de juego y estadísticas de jugadores, seleccionados y reestructurados de World Cup 2026 Analytics Platform, basada en informes públicos del FIFA Training Centre',
+      'Goles esperados, tiros, pases, fases de juego y estadísticas de jugadores, seleccionados y reestructurados de World Cup 2026 Analytics Platform, basada en informes públicos de la organización',
     teams: 'Ranking, colores, nombres traducidos, entrenadores y formaciones',
     thirdPlaces: 'Cruces de los terceros de grupo',
     history: 'Resultados históricos usados en las previsiones',

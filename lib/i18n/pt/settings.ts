@@ -44,7 +44,7 @@ export const settings: typeof english = {
     title: 'Sobre o Noventa',
     version: 'Versão {{version}}',
     unofficialNotice:
-      'O Noventa é um app não oficial de torcedores, sem vínculo ou endosso da FIFA ou de qualquer seleção.',
+      'O Noventa é um app não oficial de torcedores, sem vínculo ou endosso da organização do torneio ou de qualquer seleção.',
     legal: 'Informações legais',
     credits: 'Créditos dos dados',
   },
@@ -57,7 +57,7 @@ export const settings: typeof english = {
     results: 'Jogos, resultados, elencos, escalações, lances e estádios',
     statistics: 'Assistências, posse, escanteios, faltas e impedimentos',
     analytics:
-      'Gols esperados, finalizações, passes, fases de jogo e estatísticas de jogadores, selecionados e reestruturados da World Cup 2026 Analytics Platform, baseada em relatórios públicos do FIFA Training Centre',
+      'Gols esperados, finalizações, passes, fases de jogo e estatísticas de jogadores, selecionados e reestruturados da World Cup 2026 Analytics Platform, baseada em relatórios públicos da organização',
     teams: 'Ranking, cores, nomes traduzidos, técnicos e formações',
     thirdPlaces: 'Cruzamentos dos terceiros colocados',
     history: 'Resultados históricos usados nas previsões',

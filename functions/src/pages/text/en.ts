@@ -87,7 +87,7 @@ export const en: PageText = {
         {
           heading: 'An unofficial app',
           paragraphs: [
-            'Noventa is not affiliated with or endorsed by FIFA or any football association, team or player. Scores and statistics can be late or wrong, and the service can be interrupted.',
+            'Noventa is not affiliated with or endorsed by the tournament’s organisers or any football association, team or player. Scores and statistics can be late or wrong, and the service can be interrupted.',
           ],
         },
         {

@@ -85,7 +85,7 @@ export const es: PageText = {
         {
           heading: 'Una app no oficial',
           paragraphs: [
-            'Noventa no está afiliada a la FIFA ni a ninguna federación, selección o jugador, ni cuenta con su respaldo. Los marcadores y las estadísticas pueden llegar tarde o tener errores, y el servicio puede interrumpirse.',
+            'Noventa no está afiliada a la organización del torneo ni a ninguna federación, selección o jugador, ni cuenta con su respaldo. Los marcadores y las estadísticas pueden llegar tarde o tener errores, y el servicio puede interrumpirse.',
           ],
         },
         {

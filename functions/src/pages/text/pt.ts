@@ -86,7 +86,7 @@ export const pt: PageText = {
         {
           heading: 'Um app não oficial',
           paragraphs: [
-            'O Noventa não tem vínculo com a FIFA nem com qualquer federação, seleção ou jogador, e não é endossado por eles. Placares e estatísticas podem atrasar ou conter erros, e o serviço pode ser interrompido.',
+            'O Noventa não tem vínculo com a organização do torneio nem com qualquer federação, seleção ou jogador, e não é endossado por eles. Placares e estatísticas podem atrasar ou conter erros, e o serviço pode ser interrompido.',
           ],
         },
         {
