@@ -1,7 +1,7 @@
 import { chunk } from 'es-toolkit';
 import { getFirestore, type DocumentReference } from 'firebase-admin/firestore';
 
-import { encodeDocument } from '../../functions/src/shared/documents';
+import { encodeDocument } from '../../functions/src/common/documents';
 
 const BATCH_SIZE = 500;
 

@@ -1,7 +1,7 @@
 import { initializeApp } from 'firebase-admin/app';
 
 import { createFunctions } from '../../functions/src/createFunctions';
-import { cloudTaskQueue } from '../../functions/src/shared/taskQueue';
+import { cloudTaskQueue } from '../../functions/src/common/taskQueue';
 import { createDevAccountServices } from './accounts/devServices';
 import { createDevAssistantServices } from './assistant/devServices';
 import { createDevNotificationServices } from './notifications/devServices';

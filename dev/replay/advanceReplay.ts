@@ -2,7 +2,7 @@ import { chunk } from 'es-toolkit';
 import { getFirestore } from 'firebase-admin/firestore';
 
 import { instantSchema, MINUTE_MS } from '../../domain/time';
-import { encodeDocument } from '../../functions/src/shared/documents';
+import { encodeDocument } from '../../functions/src/common/documents';
 import { refreshTournament } from '../../functions/src/tournament/refreshTournament';
 import { replayFeed } from './replayFeed';
 import { readReplayState, writeReplayState } from './replayState';

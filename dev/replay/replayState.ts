@@ -4,7 +4,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 import * as z from 'zod';
 
 import { MINUTE_MS } from '../../domain/time';
-import { readDocument } from '../../functions/src/shared/documents';
+import { readDocument } from '../../functions/src/common/documents';
 
 const REPLAY_STATE_PATH = 'replayState/current';
 

@@ -14,7 +14,7 @@ import {
   createTournamentFunctions,
   type TournamentServices,
 } from './tournament/createTournamentFunctions';
-import type { FunctionGroup } from './shared/functionGroup';
+import type { FunctionGroup } from './common/functionGroup';
 
 type FunctionServices = TournamentServices &
   AccountServices &

@@ -6,7 +6,7 @@ import { createNotificationServices } from './notifications/productionServices';
 import { createPremiumServices } from './premium/productionServices';
 import { createTournamentServices } from './tournament/productionServices';
 import { createFunctions } from './createFunctions';
-import { cloudTaskQueue } from './shared/taskQueue';
+import { cloudTaskQueue } from './common/taskQueue';
 
 initializeApp();
 

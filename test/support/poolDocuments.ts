@@ -5,7 +5,7 @@ import { getPredictionId } from '../../domain/pools/prediction';
 import { DAY_MS } from '../../domain/time';
 import { buildInvite } from '../../functions/src/pools/invites';
 import { buildMembership } from '../../functions/src/pools/memberships';
-import { encodeDocument } from '../../functions/src/shared/documents';
+import { encodeDocument } from '../../functions/src/common/documents';
 import { buildUser } from './builders';
 import { seedDocument } from './seed';
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { getFirestore } from 'firebase-admin/firestore';
 
-import { encodeDocument } from '../../functions/src/shared/documents';
+import { encodeDocument } from '../../functions/src/common/documents';
 import { buildMatch, buildUser } from './builders';
 
 export async function seedDocument(path, fields) {

@@ -3,7 +3,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 
 import { getFollowId } from '../../domain/follows/follow';
 import { DAY_MS } from '../../domain/time';
-import { encodeDocument } from '../../functions/src/shared/documents';
+import { encodeDocument } from '../../functions/src/common/documents';
 import { invokeCallable } from '../support/invokeCallable';
 import { seedDocument } from '../support/seed';
 import { FANS, POOL_COUNT } from './fans';

@@ -13,9 +13,9 @@ import {
   createAuthenticatedCallable,
   createPublicCallable,
   emptyRequestSchema,
-} from '../shared/callable';
-import type { FunctionGroup } from '../shared/functionGroup';
-import { TASK_OPTIONS, type TaskQueue } from '../shared/taskQueue';
+} from '../common/callable';
+import type { FunctionGroup } from '../common/functionGroup';
+import { TASK_OPTIONS, type TaskQueue } from '../common/taskQueue';
 import { completeAccountDeletion, deleteMyData } from './accountDeletion';
 import { requestSignInLink, verifySignInLink, type EmailSignInServices } from './emailSignIn';
 import { ensureProfile } from './ensureProfile';

@@ -2,8 +2,8 @@ import { defineSecret, defineString } from 'firebase-functions/params';
 import * as z from 'zod';
 
 import type { Operator } from '../pages/PageContext';
-import { readSettings } from '../shared/readSettings';
-import { registerStartupCheck } from '../shared/startupChecks';
+import { readSettings } from '../common/readSettings';
+import { registerStartupCheck } from '../common/startupChecks';
 import type { AccountServices } from './createAccountFunctions';
 import { createSmtpMailer, type SmtpSettings } from './smtpMailer';
 

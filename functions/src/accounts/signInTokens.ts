@@ -10,8 +10,8 @@ import {
 } from '../../../domain/accounts/emailSignIn';
 import { DomainError, type ErrorCode } from '../../../domain/errors';
 import { instantSchema } from '../../../domain/time';
-import { encodeDocument, parseDocument, parseDocuments } from '../shared/documents';
-import { computeSha256 } from '../shared/hash';
+import { encodeDocument, parseDocument, parseDocuments } from '../common/documents';
+import { computeSha256 } from '../common/hash';
 
 const MAX_CODE_ATTEMPT_COUNT = 5;
 

@@ -4,7 +4,7 @@ import * as logger from 'firebase-functions/logger';
 import { hasActivePremium, type User } from '../../../domain/accounts/user';
 import type { AskRequest, AskResponse } from '../../../domain/assistant/requests';
 import type { TournamentSnapshot } from '../../../domain/tournament/snapshot';
-import type { CallContext } from '../shared/callable';
+import type { CallContext } from '../common/callable';
 import type { AssistantModel } from './AssistantModel';
 import { createChatMessages, saveChatMessages } from './chatHistory';
 import type { AssistantCache } from './context/assistantCache';

@@ -2,9 +2,9 @@ import { getFirestore } from 'firebase-admin/firestore';
 
 import type { ChatMessage } from '../../../domain/assistant/chatMessage';
 import type { AskRequest } from '../../../domain/assistant/requests';
-import { deleteQueryResults } from '../shared/deleteQueryResults';
-import { encodeDocument } from '../shared/documents';
-import { requireProfile } from '../shared/profile';
+import { deleteQueryResults } from '../common/deleteQueryResults';
+import { encodeDocument } from '../common/documents';
+import { requireProfile } from '../common/profile';
 import type { Answer } from './generateAnswer';
 
 export function createChatMessages(

@@ -8,8 +8,8 @@ import {
   createPublicCallable,
   emptyRequestSchema,
   type Callable,
-} from '../shared/callable';
-import type { FunctionGroup } from '../shared/functionGroup';
+} from '../common/callable';
+import type { FunctionGroup } from '../common/functionGroup';
 import { askAssistant } from './askAssistant';
 import type { AssistantModelServices } from './AssistantModel';
 import { deleteChatMessages } from './chatHistory';

@@ -1,8 +1,8 @@
 import { defineSecret, defineString } from 'firebase-functions/params';
 import * as z from 'zod';
 
-import { readSettings } from '../shared/readSettings';
-import { registerStartupCheck } from '../shared/startupChecks';
+import { readSettings } from '../common/readSettings';
+import { registerStartupCheck } from '../common/startupChecks';
 import type { AssistantServices } from './createAssistantFunctions';
 import { createConfiguredModel } from './model/createConfiguredModel';
 import { modelSettingsSchema } from './model/modelSettings';

@@ -13,9 +13,9 @@ import {
   type AssistantQuota,
 } from '../../../domain/assistant/quota';
 import { DomainError } from '../../../domain/errors';
-import { encodeDocument } from '../shared/documents';
-import { computeSha256 } from '../shared/hash';
-import { requireProfile } from '../shared/profile';
+import { encodeDocument } from '../common/documents';
+import { computeSha256 } from '../common/hash';
+import { requireProfile } from '../common/profile';
 
 /** A guest can forge any number of device ids, so guests share a cap per IP address. */
 const DAILY_MODEL_CALLS_PER_ADDRESS = 50;

@@ -4,7 +4,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 import type { Forecast } from '../../../domain/forecast/forecast';
 import { forecastMatch } from '../../../domain/forecast/forecastMatch';
 import type { Match } from '../../../domain/tournament/match';
-import { computeSha256 } from '../shared/hash';
+import { computeSha256 } from '../common/hash';
 
 /** Holds the hash of all stored forecasts, so that a run without a change costs one read. */
 const FORECAST_STATE_PATH = 'forecastState/current';

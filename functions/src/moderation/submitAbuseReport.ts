@@ -2,10 +2,10 @@ import { getFirestore } from 'firebase-admin/firestore';
 
 import type { AbuseReportRequest } from '../../../domain/moderation/abuseReport';
 import { DAY_MS, HOUR_MS } from '../../../domain/time';
-import type { CallContext } from '../shared/callable';
-import { encodeDocument } from '../shared/documents';
-import { requireProfile } from '../shared/profile';
-import { checkRateLimit, type RateLimit } from '../shared/rateLimit';
+import type { CallContext } from '../common/callable';
+import { encodeDocument } from '../common/documents';
+import { requireProfile } from '../common/profile';
+import { checkRateLimit, type RateLimit } from '../common/rateLimit';
 
 const ABUSE_REPORT_LIMIT: RateLimit = { name: 'abuseReport', maxCount: 20, windowMs: HOUR_MS };
 const RETENTION_MS = 90 * DAY_MS;

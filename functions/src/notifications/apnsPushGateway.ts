@@ -3,7 +3,7 @@ import * as logger from 'firebase-functions/logger';
 
 import type { PushPayload } from '../../../domain/notifications/push';
 import { SECOND_MS } from '../../../domain/time';
-import { computeSha256 } from '../shared/hash';
+import { computeSha256 } from '../common/hash';
 import { PUSH_TTL_MS, type PushGateway } from './PushGateway';
 
 const BAD_REQUEST_STATUS = 400;

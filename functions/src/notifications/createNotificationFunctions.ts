@@ -7,10 +7,10 @@ import { detectNotificationEvents } from '../../../domain/notifications/notifica
 import { pushTokenSchema } from '../../../domain/notifications/push';
 import { MINUTE_MS } from '../../../domain/time';
 import { matchSchema } from '../../../domain/tournament/match';
-import { createAuthenticatedCallable, createPublicCallable } from '../shared/callable';
-import { parseDocument } from '../shared/documents';
-import type { FunctionGroup } from '../shared/functionGroup';
-import { PAGE_INSTANCE_OPTIONS, TASK_OPTIONS, type TaskQueue } from '../shared/taskQueue';
+import { createAuthenticatedCallable, createPublicCallable } from '../common/callable';
+import { parseDocument } from '../common/documents';
+import type { FunctionGroup } from '../common/functionGroup';
+import { PAGE_INSTANCE_OPTIONS, TASK_OPTIONS, type TaskQueue } from '../common/taskQueue';
 import { enqueueDueReminders } from './enqueueDueReminders';
 import {
   TASK_TIMEOUT_SECONDS,

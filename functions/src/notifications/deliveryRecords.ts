@@ -2,8 +2,8 @@ import { getFirestore, type DocumentReference } from 'firebase-admin/firestore';
 import * as z from 'zod';
 
 import { DAY_MS, instantSchema, SECOND_MS } from '../../../domain/time';
-import { encodeDocument, parseDocument } from '../shared/documents';
-import { computeSha256 } from '../shared/hash';
+import { encodeDocument, parseDocument } from '../common/documents';
+import { computeSha256 } from '../common/hash';
 import { TASK_TIMEOUT_SECONDS } from './notificationTasks';
 
 const LEASE_DURATION_MS = TASK_TIMEOUT_SECONDS * SECOND_MS;

@@ -3,8 +3,8 @@ import { getFirestore, Timestamp, type QueryDocumentSnapshot } from 'firebase-ad
 
 import { REMINDER_HORIZON_MS } from '../../../domain/notifications/reminderSchedule';
 import { isMatchUpcoming, matchSchema, type Match } from '../../../domain/tournament/match';
-import { parseDocuments } from '../shared/documents';
-import type { TaskQueue } from '../shared/taskQueue';
+import { parseDocuments } from '../common/documents';
+import type { TaskQueue } from '../common/taskQueue';
 import { enqueueReminderPage, PAGE_SIZE, SCAN_SIZE } from './notificationTasks';
 
 /** The matches that lock within the reminder horizon, in kickoff order. */

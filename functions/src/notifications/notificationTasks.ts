@@ -1,6 +1,6 @@
 import type { NotificationEvent } from '../../../domain/notifications/notificationEvent';
 import type { Match } from '../../../domain/tournament/match';
-import type { TaskQueue } from '../shared/taskQueue';
+import type { TaskQueue } from '../common/taskQueue';
 
 /** The match as it stood when `events` happened. */
 interface MatchUpdate {

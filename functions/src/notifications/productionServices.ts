@@ -3,8 +3,8 @@ import { getMessaging } from 'firebase-admin/messaging';
 import { defineSecret, defineString } from 'firebase-functions/params';
 import * as z from 'zod';
 
-import { readSettings } from '../shared/readSettings';
-import { registerStartupCheck } from '../shared/startupChecks';
+import { readSettings } from '../common/readSettings';
+import { registerStartupCheck } from '../common/startupChecks';
 import type { NotificationServices } from './createNotificationFunctions';
 import { createFcmPushGateway } from './fcmPushGateway';
 import type { PushGateway } from './PushGateway';

@@ -1,8 +1,8 @@
 import { getFirestore, type Query } from 'firebase-admin/firestore';
 
 import type { PushToken } from '../../../domain/notifications/push';
-import { encodeDocument } from '../shared/documents';
-import { requireProfile } from '../shared/profile';
+import { encodeDocument } from '../common/documents';
+import { requireProfile } from '../common/profile';
 
 const CLEARED_TOKEN_FIELDS = { pushToken: null, pushPlatform: null };
 

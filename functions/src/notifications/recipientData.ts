@@ -11,7 +11,7 @@ import {
 import type { Match } from '../../../domain/tournament/match';
 import { teamSchema } from '../../../domain/tournament/team';
 import { getPredictionReference, getProfileReference } from '../pools/references';
-import { readDocuments } from '../shared/documents';
+import { readDocuments } from '../common/documents';
 
 export function readUsers(userIds: string[]): Promise<User[]> {
   return readDocuments(userIds.map(getProfileReference), userSchema);

@@ -2,8 +2,8 @@ import { chunk, uniq } from 'es-toolkit';
 import { getFirestore } from 'firebase-admin/firestore';
 
 import { followSchema } from '../../../domain/follows/follow';
-import { parseDocuments } from '../shared/documents';
-import type { TaskQueue } from '../shared/taskQueue';
+import { parseDocuments } from '../common/documents';
+import type { TaskQueue } from '../common/taskQueue';
 import { deliverOnce } from './deliveryRecords';
 import {
   enqueueFollowerScan,

@@ -1,7 +1,7 @@
 import { acceptsEvent } from '../../../domain/notifications/audience';
 import type { NotificationEvent } from '../../../domain/notifications/notificationEvent';
 import { buildEventPayload, includesPrediction } from '../../../domain/notifications/pushPayloads';
-import type { TaskQueue } from '../shared/taskQueue';
+import type { TaskQueue } from '../common/taskQueue';
 import { deliverOnce } from './deliveryRecords';
 import { enqueueNotificationPage, type NotificationPage } from './notificationTasks';
 import type { PushGateway } from './PushGateway';

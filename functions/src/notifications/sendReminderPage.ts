@@ -12,7 +12,7 @@ import {
 } from '../../../domain/notifications/reminderSchedule';
 import { instantSchema } from '../../../domain/time';
 import type { Match } from '../../../domain/tournament/match';
-import { encodeDocument, readDocuments } from '../shared/documents';
+import { encodeDocument, readDocuments } from '../common/documents';
 import { deliverOnce } from './deliveryRecords';
 import { queryUpcomingMatches } from './enqueueDueReminders';
 import type { ReminderPage } from './notificationTasks';

@@ -1,7 +1,7 @@
 import { createStatusEvent } from '../../../domain/notifications/notificationEvent';
 import { matchSchema } from '../../../domain/tournament/match';
-import { readDocument } from '../shared/documents';
-import type { TaskQueue } from '../shared/taskQueue';
+import { readDocument } from '../common/documents';
+import type { TaskQueue } from '../common/taskQueue';
 import { enqueueFollowerScan } from './notificationTasks';
 
 /** Notifies the Premium followers of a match that its summary is ready, once per match. */

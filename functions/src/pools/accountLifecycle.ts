@@ -3,8 +3,8 @@ import { FieldValue, getFirestore, type Transaction } from 'firebase-admin/fires
 import { userSchema, type User } from '../../../domain/accounts/user';
 import { membershipSchema } from '../../../domain/pools/membership';
 import { GLOBAL_POOL_ID, poolSchema } from '../../../domain/pools/pool';
-import { deleteQueryResults } from '../shared/deleteQueryResults';
-import { encodeDocument, parseDocument, parseDocuments } from '../shared/documents';
+import { deleteQueryResults } from '../common/deleteQueryResults';
+import { encodeDocument, parseDocument, parseDocuments } from '../common/documents';
 import { buildMembership, deleteMembership } from './memberships';
 import { getMembershipReference, getPoolReference, getProfileReference } from './references';
 

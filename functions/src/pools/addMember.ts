@@ -10,7 +10,7 @@ import {
   type Prediction,
 } from '../../../domain/pools/prediction';
 import { matchSchema } from '../../../domain/tournament/match';
-import { encodeDocument, parseDocuments, readDocuments } from '../shared/documents';
+import { encodeDocument, parseDocuments, readDocuments } from '../common/documents';
 import { buildMembership } from './memberships';
 import {
   getMatchReference,

@@ -2,8 +2,8 @@ import { getFirestore } from 'firebase-admin/firestore';
 
 import type { Pool } from '../../../domain/pools/pool';
 import type { CreatePoolRequest, CreatePoolResponse } from '../../../domain/pools/requests';
-import { encodeDocument } from '../shared/documents';
-import { requireProfile } from '../shared/profile';
+import { encodeDocument } from '../common/documents';
+import { requireProfile } from '../common/profile';
 import { addMember, assertBelowPoolLimit, readOpenGlobalPredictions } from './addMember';
 import { reserveInviteCode } from './invites';
 

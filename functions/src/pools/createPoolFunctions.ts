@@ -15,10 +15,10 @@ import {
   createAuthenticatedCallable,
   createPublicCallable,
   emptyRequestSchema,
-} from '../shared/callable';
-import { parseDocument } from '../shared/documents';
-import type { FunctionGroup } from '../shared/functionGroup';
-import { PAGE_INSTANCE_OPTIONS, TASK_OPTIONS, type TaskQueue } from '../shared/taskQueue';
+} from '../common/callable';
+import { parseDocument } from '../common/documents';
+import type { FunctionGroup } from '../common/functionGroup';
+import { PAGE_INSTANCE_OPTIONS, TASK_OPTIONS, type TaskQueue } from '../common/taskQueue';
 import { copyDisplayNameToMemberships } from './accountLifecycle';
 import { createPool } from './createPool';
 import { getGlobalRank } from './getGlobalRank';

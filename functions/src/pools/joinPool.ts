@@ -7,9 +7,9 @@ import { MAX_POOL_MEMBER_COUNT, poolSchema, type Pool } from '../../../domain/po
 import type { Prediction } from '../../../domain/pools/prediction';
 import type { JoinPoolRequest, JoinPoolResponse } from '../../../domain/pools/requests';
 import { MINUTE_MS } from '../../../domain/time';
-import { parseDocument } from '../shared/documents';
-import { requireProfile } from '../shared/profile';
-import { checkRateLimit, type RateLimit } from '../shared/rateLimit';
+import { parseDocument } from '../common/documents';
+import { requireProfile } from '../common/profile';
+import { checkRateLimit, type RateLimit } from '../common/rateLimit';
 import { addMember, assertBelowPoolLimit, readOpenGlobalPredictions } from './addMember';
 import { inviteSchema, type Invite } from './invites';
 import { getInviteReference, getPoolReference } from './references';

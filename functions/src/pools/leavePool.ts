@@ -1,7 +1,7 @@
 import { getFirestore } from 'firebase-admin/firestore';
 
 import type { PoolRequest } from '../../../domain/pools/requests';
-import { requireProfile } from '../shared/profile';
+import { requireProfile } from '../common/profile';
 import { deleteMembership } from './memberships';
 import { requirePrivatePool } from './poolAccess';
 

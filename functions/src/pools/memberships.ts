@@ -4,7 +4,7 @@ import type { User } from '../../../domain/accounts/user';
 import { membershipSchema, type Membership } from '../../../domain/pools/membership';
 import type { Pool } from '../../../domain/pools/pool';
 import { computeTotals } from '../../../domain/pools/scoring';
-import { parseDocuments } from '../shared/documents';
+import { parseDocuments } from '../common/documents';
 import {
   getInviteReference,
   getMembershipReference,

@@ -7,7 +7,7 @@ import type {
   RegenerateInviteCodeResponse,
   RemoveMemberRequest,
 } from '../../../domain/pools/requests';
-import { deleteQueryResults } from '../shared/deleteQueryResults';
+import { deleteQueryResults } from '../common/deleteQueryResults';
 import { reserveInviteCode } from './invites';
 import { deleteMembership } from './memberships';
 import { requireOwnedPool } from './poolAccess';

@@ -2,8 +2,8 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import { DomainError } from '../../../domain/errors';
 import { GLOBAL_POOL_ID, poolSchema, type Pool } from '../../../domain/pools/pool';
-import { parseDocument } from '../shared/documents';
-import { requireProfile } from '../shared/profile';
+import { parseDocument } from '../common/documents';
+import { requireProfile } from '../common/profile';
 import { getPoolReference } from './references';
 
 export async function requirePrivatePool(transaction: Transaction, poolId: string): Promise<Pool> {

@@ -3,7 +3,7 @@ import { FieldPath, getFirestore, type Query } from 'firebase-admin/firestore';
 import * as z from 'zod';
 
 import { GLOBAL_POOL_ID } from '../../../domain/pools/pool';
-import type { TaskQueue } from '../shared/taskQueue';
+import type { TaskQueue } from '../common/taskQueue';
 import { SCORING_PAGE_SIZE, scorePredictionPage, type ScoringPage } from './scorePredictionPage';
 
 /** Prediction ids that one invocation lists. */

@@ -14,7 +14,7 @@ import {
   isPredictionCounted,
 } from '../../../domain/pools/scoring';
 import { matchSchema, type Match } from '../../../domain/tournament/match';
-import { encodeDocument, parseDocument, readDocuments } from '../shared/documents';
+import { encodeDocument, parseDocument, readDocuments } from '../common/documents';
 import { getMatchReference, getMembershipReference, getPredictionReference } from './references';
 
 /** Predictions per transaction. Each costs at most two writes. */

@@ -2,8 +2,8 @@ import type { SecretParam } from 'firebase-functions/params';
 import { onSchedule } from 'firebase-functions/scheduler';
 
 import { purchaseSchema } from '../../../domain/premium/purchase';
-import { createAuthenticatedCallable } from '../shared/callable';
-import type { FunctionGroup } from '../shared/functionGroup';
+import { createAuthenticatedCallable } from '../common/callable';
+import type { FunctionGroup } from '../common/functionGroup';
 import { recheckReceipts } from './recheckReceipts';
 import { verifyReceipt, type VerificationServices } from './verifyReceipt';
 

@@ -3,8 +3,8 @@ import { defineSecret, defineString } from 'firebase-functions/params';
 import * as z from 'zod';
 
 import { DomainError } from '../../../domain/errors';
-import { readSettings } from '../shared/readSettings';
-import { registerStartupCheck } from '../shared/startupChecks';
+import { readSettings } from '../common/readSettings';
+import { registerStartupCheck } from '../common/startupChecks';
 import type { PremiumServices } from './createPremiumFunctions';
 import { createPlayStoreVerifier } from './playStoreVerifier';
 import type { ReceiptVerifier } from './ReceiptVerifier';

@@ -5,8 +5,8 @@ import type { User } from '../../../domain/accounts/user';
 import { purchaseSchema, type Purchase } from '../../../domain/premium/purchase';
 import { computeRecheckTime } from '../../../domain/premium/recheckSchedule';
 import { instantSchema } from '../../../domain/time';
-import { encodeDocument, parseDocuments } from '../shared/documents';
-import { computeSha256 } from '../shared/hash';
+import { encodeDocument, parseDocuments } from '../common/documents';
+import { computeSha256 } from '../common/hash';
 
 /** A subscription that is bound to one account. */
 export const storedReceiptSchema = z.object({

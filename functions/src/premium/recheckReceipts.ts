@@ -4,7 +4,7 @@ import * as logger from 'firebase-functions/logger';
 
 import { userSchema } from '../../../domain/accounts/user';
 import type { Purchase } from '../../../domain/premium/purchase';
-import { parseDocument, parseDocuments } from '../shared/documents';
+import { parseDocument, parseDocuments } from '../common/documents';
 import { acknowledgeSubscription } from './acknowledgeSubscription';
 import {
   getReceiptReference,

@@ -6,10 +6,10 @@ import { summaryRequestSchema, type SummaryRequest } from '../../../domain/repor
 import { getReportAvailability } from '../../../domain/reports/availability';
 import type { AssistantModelServices } from '../assistant/AssistantModel';
 import { updateForecasts } from '../forecast/updateForecasts';
-import { createAuthenticatedCallable } from '../shared/callable';
-import type { FunctionGroup } from '../shared/functionGroup';
-import { requireProfile } from '../shared/profile';
-import type { TaskQueue } from '../shared/taskQueue';
+import { createAuthenticatedCallable } from '../common/callable';
+import type { FunctionGroup } from '../common/functionGroup';
+import { requireProfile } from '../common/profile';
+import type { TaskQueue } from '../common/taskQueue';
 import { createTournamentCache } from '../tournament/tournamentCache';
 import { ensureReport } from './ensureReport';
 import { createReportScheduler } from './reportScheduler';

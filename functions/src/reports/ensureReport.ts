@@ -9,7 +9,7 @@ import { instantSchema, SECOND_MS } from '../../../domain/time';
 import type { TournamentSnapshot } from '../../../domain/tournament/snapshot';
 import type { AssistantModel } from '../assistant/AssistantModel';
 import { generateModelText } from '../assistant/generateModelText';
-import { encodeDocument, parseDocument } from '../shared/documents';
+import { encodeDocument, parseDocument } from '../common/documents';
 import { buildReportRequest, type ReportSubject } from './reportRequest';
 
 // Exceeds the model's total timeout, so that only a crashed invocation lets its lease expire.

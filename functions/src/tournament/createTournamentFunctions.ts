@@ -1,6 +1,6 @@
 import { onSchedule } from 'firebase-functions/scheduler';
 
-import type { FunctionGroup } from '../shared/functionGroup';
+import type { FunctionGroup } from '../common/functionGroup';
 import { runScheduledRefresh } from './scheduledRefresh';
 import type { TournamentFeed } from './TournamentFeed';
 

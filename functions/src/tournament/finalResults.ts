@@ -8,7 +8,7 @@ import venues from '../../../data/2026/venues.json';
 import { indexById } from '../../../domain/collections';
 import type { FeedDocument } from '../../../domain/feed/feedDocument';
 import { parseFeedDocument } from '../../../domain/feed/parseFeedDocument';
-import { computeSha256 } from '../shared/hash';
+import { computeSha256 } from '../common/hash';
 
 /** The completed tournament in `data/` as a feed document. */
 export const getFinalResults = once((): FeedDocument => {

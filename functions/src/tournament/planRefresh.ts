@@ -1,6 +1,6 @@
 import { deriveTournament, type Tournament } from '../../../domain/feed/deriveTournament';
 import type { FeedDocument } from '../../../domain/feed/feedDocument';
-import { computeSha256 } from '../shared/hash';
+import { computeSha256 } from '../common/hash';
 import type { RefreshState } from './refreshState';
 
 const SYNCED_COLLECTION_NAMES = ['teams', 'players', 'matches', 'standings'] as const;

@@ -1,8 +1,8 @@
 import { once } from 'es-toolkit';
 import { defineString } from 'firebase-functions/params';
 
-import { readSettings } from '../shared/readSettings';
-import { registerStartupCheck } from '../shared/startupChecks';
+import { readSettings } from '../common/readSettings';
+import { registerStartupCheck } from '../common/startupChecks';
 import { createConfiguredTournamentFeed, feedSettingsSchema } from './configuredTournamentFeed';
 import type { TournamentServices } from './createTournamentFunctions';
 

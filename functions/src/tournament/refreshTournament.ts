@@ -9,7 +9,7 @@ import {
   isMatchInPlayOrDue,
   type FeedStatus,
 } from '../../../domain/tournament/feedStatus';
-import { encodeDocument, parseDocument } from '../shared/documents';
+import { encodeDocument, parseDocument } from '../common/documents';
 import { planRefresh, type RefreshPlan } from './planRefresh';
 import { readRefreshState, writeRefreshState, type RefreshState } from './refreshState';
 import type { TournamentFeed } from './TournamentFeed';

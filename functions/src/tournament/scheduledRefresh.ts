@@ -11,7 +11,7 @@ import {
   MAX_KICKOFF_DELAY_MS,
 } from '../../../domain/tournament/feedStatus';
 import { matchSchema } from '../../../domain/tournament/match';
-import { parseDocuments, readDocument } from '../shared/documents';
+import { parseDocuments, readDocument } from '../common/documents';
 import { refreshTournament } from './refreshTournament';
 import type { TournamentFeed } from './TournamentFeed';
 

@@ -8,7 +8,7 @@ import { playerSchema } from '../../../domain/tournament/player';
 import type { TournamentSnapshot } from '../../../domain/tournament/snapshot';
 import { standingRowSchema } from '../../../domain/tournament/standingRow';
 import { teamSchema } from '../../../domain/tournament/team';
-import { parseDocuments, readDocument } from '../shared/documents';
+import { parseDocuments, readDocument } from '../common/documents';
 
 export interface TournamentCache {
   /** Matches are in kickoff order, and standings in group and rank order. */

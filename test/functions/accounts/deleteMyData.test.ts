@@ -4,7 +4,7 @@ import { WriteBatch } from 'firebase-admin/firestore';
 
 import { createAssistantFunctions } from '../../../functions/src/assistant/createAssistantFunctions';
 import { createPoolFunctions } from '../../../functions/src/pools/createPoolFunctions';
-import { computeSha256 } from '../../../functions/src/shared/hash';
+import { computeSha256 } from '../../../functions/src/common/hash';
 import { createAccountBackend } from '../../support/accountBackend';
 import { buildAskRequest, buildAssistantServices } from '../../support/assistantRequests';
 import { CannedAssistantModel } from '../../support/CannedAssistantModel';

@@ -4,7 +4,7 @@ import { decodeJwt } from 'jose';
 
 import { HOUR_MS, MINUTE_MS } from '../../../domain/time';
 import { createSmtpMailer } from '../../../functions/src/accounts/smtpMailer';
-import { computeSha256 } from '../../../functions/src/shared/hash';
+import { computeSha256 } from '../../../functions/src/common/hash';
 import { createAccountBackend, startInbox } from '../../support/accountBackend';
 import { startHttpServer } from '../../support/httpServer';
 import { invokeCallable } from '../../support/invokeCallable';

@@ -1,5 +1,5 @@
 import { createAssistantFunctions } from '../../../functions/src/assistant/createAssistantFunctions';
-import { computeSha256 } from '../../../functions/src/shared/hash';
+import { computeSha256 } from '../../../functions/src/common/hash';
 import { getUtcDate, seedQuestionCount } from '../../support/assistantDocuments';
 import { buildAskRequest, buildAssistantServices } from '../../support/assistantRequests';
 import { CannedAssistantModel } from '../../support/CannedAssistantModel';

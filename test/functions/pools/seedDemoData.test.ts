@@ -8,7 +8,7 @@ import { getGlobalRank } from '../../../functions/src/pools/getGlobalRank';
 import { joinPool } from '../../../functions/src/pools/joinPool';
 import { queryPoolMemberships } from '../../../functions/src/pools/references';
 import { scoreMatch } from '../../../functions/src/pools/scoreMatch';
-import { parseDocuments } from '../../../functions/src/shared/documents';
+import { parseDocuments } from '../../../functions/src/common/documents';
 import { FakeTaskQueue } from '../../support/FakeTaskQueue';
 import { seedMatch } from '../../support/seed';
 

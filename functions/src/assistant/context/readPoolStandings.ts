@@ -4,7 +4,7 @@ import { GLOBAL_POOL_ID, poolSchema } from '../../../../domain/pools/pool';
 import { RANKING_ORDER, rankMembers } from '../../../../domain/pools/ranking';
 import { getGlobalRank } from '../../pools/getGlobalRank';
 import { queryPoolMemberships } from '../../pools/references';
-import { parseDocuments, readDocument } from '../../shared/documents';
+import { parseDocuments, readDocument } from '../../common/documents';
 import type { PoolStanding } from '../facts/describePools';
 
 const LEADER_COUNT = 5;

@@ -2,7 +2,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 
 import { matchDetailsSchema, type MatchDetails } from '../../../../domain/tournament/matchDetails';
 import { matchEventSchema, type MatchEvent } from '../../../../domain/tournament/matchEvent';
-import { parseDocuments, readDocument } from '../../shared/documents';
+import { parseDocuments, readDocument } from '../../common/documents';
 
 export interface MatchContent {
   /** In chronological order. */

@@ -1,4 +1,4 @@
-import { consumeRateLimit } from '../../../functions/src/shared/rateLimit';
+import { consumeRateLimit } from '../../../functions/src/common/rateLimit';
 
 const limit = { name: 'example', maxCount: 1, windowMs: 60_000 };
 

@@ -1,4 +1,4 @@
-import { getClientAddress } from '../../../functions/src/shared/clientAddress';
+import { getClientAddress } from '../../../functions/src/common/clientAddress';
 
 it.each([
   ['203.0.113.7', '203.0.113.7'],
