@@ -1,5 +1,4 @@
-import { initializeApp } from 'firebase-admin/app';
-
+import { initializeDevAdminApp } from '../adminApp';
 import { DEV_PROJECT_ID, EMULATOR_PORTS, LOOPBACK_HOST } from '../emulators';
 
 /** The Firebase CLI starts the hub and the task queue emulator by itself, on these defaults. */
@@ -20,8 +19,7 @@ export function connectToEmulators(): void {
     CLOUD_TASKS_EMULATOR_HOST: getEmulatorAddress('tasks'),
     METADATA_SERVER_DETECTION: 'none',
   });
-  // Importing dev/functions also initializes the app, and only a call without options may repeat it.
-  initializeApp();
+  initializeDevAdminApp();
 }
 
 async function sendRequest(

@@ -1,14 +1,13 @@
-import { initializeApp } from 'firebase-admin/app';
-
 import { createFunctions } from '../../functions/src/createFunctions';
 import { cloudTaskQueue } from '../../functions/src/common/taskQueue';
+import { initializeDevAdminApp } from '../adminApp';
 import { createDevAccountServices } from './accounts/devServices';
 import { createDevAssistantServices } from './assistant/devServices';
 import { createDevNotificationServices } from './notifications/devServices';
 import { createDevPremiumServices } from './premium/devServices';
 import { createDevTournamentServices } from './tournament/devServices';
 
-initializeApp();
+initializeDevAdminApp();
 
 export = createFunctions({
   taskQueue: cloudTaskQueue,

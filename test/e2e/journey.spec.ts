@@ -3,8 +3,6 @@ import { expect, test } from '@playwright/test';
 import { advanceReplay } from '../../dev/replay/advanceReplay';
 import { seedBackend } from './backend';
 
-const LEADERBOARD_ROW_PATTERN = /^\d+(st|nd|rd|th), /;
-
 function pressButton(page, name) {
   return page.getByRole('button', { name }).first().click();
 }
@@ -18,12 +16,9 @@ async function startAsGuest(page) {
   await pressButton(page, 'Skip');
 }
 
-async function listLeaderboardNames(page) {
-  const rows = await page.getByRole('button', { name: LEADERBOARD_ROW_PATTERN }).all();
-  const labels = await Promise.all(rows.map((row) => row.getAttribute('aria-label')));
-  return labels
-    .sort((first, second) => parseInt(first) - parseInt(second))
-    .map((label) => label.split(', ')[1]);
+// The own row appears twice while it is pinned.
+function getLeaderboardRow(page, name) {
+  return page.getByRole('button', { name }).first();
 }
 
 // The tests share one replay, which only moves forward.
@@ -46,14 +41,14 @@ test('a prediction in a joined pool is scored at full time', async ({ page }) =>
     await pressButton(page, 'Alex');
   });
 
-  const initialNames = await test.step('join the demo pool', async () => {
+  await test.step('join the demo pool', async () => {
     await openTab(page, 'Pools');
     await pressButton(page, 'Join with code');
     await page.getByRole('textbox', { name: 'Invite code' }).fill('k7px2m');
     await pressButton(page, 'Join pool');
     await openTab(page, 'Confirmed');
-    await expect(page.getByRole('button', { name: /Alex · You, 0 pts/ })).toBeVisible();
-    return listLeaderboardNames(page);
+    await expect(getLeaderboardRow(page, /Alex · You, 0 pts/)).toBeVisible();
+    await expect(getLeaderboardRow(page, /^1st, Kwame/)).toBeVisible();
   });
 
   await test.step('predict a Mexico win against Czechia', async () => {
@@ -65,8 +60,8 @@ test('a prediction in a joined pool is scored at full time', async ({ page }) =>
 
   await advanceReplay(270);
 
-  await expect(page.getByRole('button', { name: /Alex · You, 1 pt,/ })).toBeVisible();
-  expect(await listLeaderboardNames(page)).not.toEqual(initialNames);
+  await expect(getLeaderboardRow(page, /Alex · You, 1 pt,/)).toBeVisible();
+  await expect(getLeaderboardRow(page, /^1st, Lena/)).toBeVisible();
 });
 
 test('the assistant answers from the tournament data', async ({ page }) => {
