@@ -1,8 +1,17 @@
 import { readFileSync } from 'node:fs';
 
-async function sendEmulatorRequest(url: string, request: RequestInit): Promise<void> {
-  const response = await fetch(url, request);
-  if (!response.ok) throw new Error(`${request.method} ${url} returned status ${response.status}`);
+import { retry } from 'es-toolkit';
+
+// Each request is idempotent. One can fail on a keep-alive socket that the emulator has closed, or
+// while the emulator drops the listeners of a disconnected client.
+function sendEmulatorRequest(url: string, request: RequestInit): Promise<void> {
+  return retry(
+    async () => {
+      const { ok, status } = await fetch(url, request);
+      if (!ok) throw new Error(`${request.method} ${url} returned status ${status}`);
+    },
+    { retries: 3, delay: 200 },
+  );
 }
 
 function getFirestoreProjectUrl(projectId: string): string {
