@@ -12,6 +12,7 @@ import {
   seedSundayLeague,
   setMembershipPoints,
   submitInviteCode,
+  waitForTournamentSync,
 } from '../support/poolScreens';
 import { buildResult } from '../support/poolTriggers';
 import { readFields, seedMatch, seedUser } from '../support/seed';
@@ -130,6 +131,7 @@ describe('Pool Detail', () => {
   it('reorders the provisional ranking on a goal', async () => {
     await openAsMember('pool/pool-1', buildLiveScore(1, 1));
     await expectButton(/^1st, Marta, 3 pts/);
+    await waitForTournamentSync();
 
     await seedMatch(buildLiveScore(2, 1));
 

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getFirestore } from 'firebase-admin/firestore';
 
 import finalSnapshot from '../../data/snapshots/final.json';
@@ -37,6 +38,11 @@ export async function renderAppWithMatches({ matches: matchOverrides = [{}], ...
   await seedFeedStatus();
   const snapshot = { teams: GROUP_A_TEAMS, players: [], matches, standings: [] };
   return renderApp({ snapshot, ...options });
+}
+
+/** Resolves once the app has received the seeded teams, whose listener starts after the matches'. */
+export function waitForTournamentSync() {
+  return waitFor(async () => expect(await AsyncStorage.getItem('noventa.teams')).not.toBeNull());
 }
 
 export function findEnabledButton(name) {
