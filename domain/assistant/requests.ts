@@ -40,7 +40,8 @@ export interface AskResponse extends AssistantQuota {
 export function buildRequestHistory(messages: readonly ChatMessage[]): HistoryMessage[] {
   return messages.slice(-MAX_HISTORY_MESSAGE_COUNT).map(({ role, text, matchId }) => ({
     role,
-    text: text.slice(0, MAX_HISTORY_TEXT_LENGTH),
+    // By code point: model servers reject a request that holds half of a surrogate pair.
+    text: [...text].slice(0, MAX_HISTORY_TEXT_LENGTH).join(''),
     matchId,
   }));
 }
