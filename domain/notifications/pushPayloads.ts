@@ -1,4 +1,5 @@
 import type { User } from '../accounts/user';
+import { translateCity } from '../cityNames';
 import type { Language } from '../language';
 import type { Prediction } from '../pools/prediction';
 import { isPredictionCounted, scorePrediction } from '../pools/scoring';
@@ -30,6 +31,7 @@ interface Recipient {
 interface LocalizedFixture {
   match: Match;
   teamNames: Record<Side, string>;
+  city: string;
   text: PushText;
 }
 
@@ -37,6 +39,7 @@ function localizeFixture({ match, teamNames }: Fixture, language: Language): Loc
   return {
     match,
     teamNames: { home: teamNames.home[language], away: teamNames.away[language] },
+    city: translateCity(match.city, language),
     text: PUSH_TEXTS[language],
   };
 }
@@ -75,7 +78,7 @@ function describeResult({ match, teamNames, text }: LocalizedFixture): string {
 function describeEvent(event: NotificationEvent, fixture: LocalizedFixture): string {
   switch (event.type) {
     case 'kickoff':
-      return `${fixture.match.venue}, ${fixture.match.city}`;
+      return `${fixture.match.venue}, ${fixture.city}`;
     case 'goal':
     case 'goalCancelled':
       return describeGoal(event, fixture);

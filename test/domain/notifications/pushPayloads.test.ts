@@ -39,6 +39,14 @@ it.each([
   expect(buildEventPayload(event, LIVE_FIXTURE, { language: 'en' })).toMatchObject({ title, body });
 });
 
+it('translates the city of a kickoff', () => {
+  const event = createStatusEvent('M001', 'kickoff');
+
+  const { body } = buildEventPayload(event, LIVE_FIXTURE, { language: 'es' });
+
+  expect(body).toBe('Estadio Azteca, Ciudad de México');
+});
+
 it.each([
   ["Julián Quiñones 9' (penalty)", { goal: buildGoal({ type: 'PENALTY_GOAL' }) }],
   ["Julián Quiñones 9' (own goal)", { goal: buildGoal({ type: 'OWN_GOAL' }) }],
