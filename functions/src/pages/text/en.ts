@@ -30,7 +30,7 @@ export const en: PageText = {
           items: [
             'Your settings and your chat history stay on your phone.',
             'To count your daily assistant questions, we store a hash of your device’s identifier.',
-            'To limit abuse, we count some requests under a hash of your IP address.',
+            'To limit abuse, we count some requests under a hash of your IP address, email address or account identifier.',
             'When you report something, we store the reported text.',
             'When you ask for a sign-in email, we store that address with the request.',
           ],
@@ -40,18 +40,18 @@ export const en: PageText = {
           items: [
             'Your email address, when you signed up and last signed in, and your Google or Apple account’s identifier if you use one. Google also passes on your name and photo, which the app never shows.',
             'Your display name, language, theme, time zone and notification settings.',
-            'Your phone’s push token if you allow notifications, and the time of your last reminder.',
+            'Your phone’s push token and operating system if you allow notifications, and the time of your last reminder.',
             'The teams and players that you follow.',
-            'Your pools, predictions and points.',
+            'Your pools, predictions and points, and the pools that you were removed from.',
             'Your questions to the assistant, its answers and your daily question count.',
             'Your subscription’s store reference and expiry date. We never see your payment details.',
-            'Which reports you sent, and reports that others sent about your names.',
+            'Which reports you sent, and reports that others sent about your display name or a pool’s name.',
           ],
         },
         {
           heading: 'What other fans see',
           paragraphs: [
-            'Every signed-in fan can see your display name and points on the global leaderboard. Members of your private pools also see your prediction for a match once it has started. No fan sees your email address.',
+            'Every signed-in fan can see your display name, when you joined, and your points in each match on the global leaderboard. Members of your private pools also see your prediction for a match once it has started. No fan sees your email address.',
           ],
         },
         {
@@ -59,7 +59,8 @@ export const en: PageText = {
           items: [
             'Google (Firebase) runs sign-in, the database and our servers.',
             'Our email provider receives your address, to deliver sign-in emails.',
-            'Once you agree, our language model provider receives your questions, your recent conversation, your language and time zone, and your pools’ names, members and points when you ask about them. It never receives your account’s email address.',
+            'Once you agree, our language model provider receives your questions, your recent conversation, your language and time zone, and your pools’ names, leaders and points when you ask about them. It never receives your account’s email address.',
+            'If you are in the top five of a pool or of the global leaderboard, that provider also receives your display name and points when another member asks about it.',
             'Apple and Google deliver notifications and handle purchases.',
           ],
           paragraphs: [
@@ -149,7 +150,7 @@ export const en: PageText = {
             'Your sign-in details, profile, settings and push token.',
             'Your favourites, predictions, points and pool memberships.',
             'Your chat history and question counts.',
-            'Our records of your subscription and reminders, and reports by you or about you.',
+            'Our records of your subscription and reminders, and reports by you or about your display name.',
           ],
         },
         {
@@ -157,6 +158,7 @@ export const en: PageText = {
           items: [
             'A pool that you own passes to its longest-standing member. An empty pool is deleted.',
             'A Premium subscription continues until you cancel it in the App Store or Google Play.',
+            'A report about a pool’s name expires after 90 days.',
             'Server logs expire after 30 days.',
           ],
         },

@@ -30,7 +30,7 @@ export const es: PageText = {
           items: [
             'Tus ajustes y tu historial de chat se quedan en tu teléfono.',
             'Para contar tus preguntas diarias al asistente, guardamos un hash del identificador de tu dispositivo.',
-            'Para limitar abusos, contamos algunas solicitudes con un hash de tu dirección IP.',
+            'Para limitar abusos, contamos algunas solicitudes con un hash de tu dirección IP, tu correo o el identificador de tu cuenta.',
             'Cuando reportas algo, guardamos el texto reportado.',
             'Cuando pides un correo de acceso, guardamos la dirección con la solicitud.',
           ],
@@ -40,18 +40,18 @@ export const es: PageText = {
           items: [
             'Tu correo, las fechas de registro y de último acceso, y el identificador de tu cuenta de Google o Apple si usas una. Google también envía tu nombre y tu foto, que la app nunca muestra.',
             'Tu nombre visible, idioma, tema, zona horaria y ajustes de notificaciones.',
-            'El token de notificaciones de tu teléfono, si las permites, y la hora de tu último recordatorio.',
+            'El token de notificaciones y el sistema operativo de tu teléfono, si permites las notificaciones, y la hora de tu último recordatorio.',
             'Las selecciones y los jugadores que sigues.',
-            'Tus quinielas, pronósticos y puntos.',
+            'Tus quinielas, pronósticos y puntos, y las quinielas de las que te quitaron.',
             'Tus preguntas al asistente, sus respuestas y tu conteo diario de preguntas.',
             'La referencia de tu suscripción en la tienda y la fecha de vencimiento. Nunca vemos tus datos de pago.',
-            'Qué reportes enviaste y los que otras personas enviaron sobre tus nombres.',
+            'Qué reportes enviaste y los que otras personas enviaron sobre tu nombre visible o el nombre de una quiniela.',
           ],
         },
         {
           heading: 'Qué ven otros aficionados',
           paragraphs: [
-            'Cualquier persona con cuenta puede ver tu nombre visible y tus puntos en la clasificación global. Los miembros de tus quinielas privadas también ven tu pronóstico cuando empieza el partido. Ningún aficionado ve tu correo.',
+            'Cualquier persona con cuenta puede ver tu nombre visible, cuándo te uniste y tus puntos de cada partido en la clasificación global. Los miembros de tus quinielas privadas también ven tu pronóstico cuando empieza el partido. Ningún aficionado ve tu correo.',
           ],
         },
         {
@@ -59,7 +59,8 @@ export const es: PageText = {
           items: [
             'Google (Firebase) opera el inicio de sesión, la base de datos y nuestros servidores.',
             'Nuestro proveedor de correo recibe tu dirección para entregar los correos de acceso.',
-            'Cuando lo aceptas, nuestro proveedor de modelo de lenguaje recibe tus preguntas, la conversación reciente, tu idioma y zona horaria y, si preguntas por tus quinielas, sus nombres, miembros y puntos. Nunca recibe el correo de tu cuenta.',
+            'Cuando lo aceptas, nuestro proveedor de modelo de lenguaje recibe tus preguntas, la conversación reciente, tu idioma y zona horaria y, si preguntas por tus quinielas, sus nombres, líderes y puntos. Nunca recibe el correo de tu cuenta.',
+            'Si estás entre los cinco primeros de una quiniela o de la clasificación global, ese proveedor también recibe tu nombre visible y tus puntos cuando otro miembro pregunta por ella.',
             'Apple y Google entregan las notificaciones y procesan las compras.',
           ],
           paragraphs: ['Todos los datos se cifran en tránsito. Pueden tratarse fuera de tu país.'],
@@ -147,7 +148,7 @@ export const es: PageText = {
             'Tus datos de acceso, perfil, ajustes y token de notificaciones.',
             'Tus favoritos, pronósticos, puntos y participación en quinielas.',
             'Tu historial de chat y tu conteo de preguntas.',
-            'Nuestros registros de tu suscripción y tus recordatorios, y los reportes hechos por ti o sobre ti.',
+            'Nuestros registros de tu suscripción y tus recordatorios, y los reportes hechos por ti o sobre tu nombre visible.',
           ],
         },
         {
@@ -155,6 +156,7 @@ export const es: PageText = {
           items: [
             'Una quiniela tuya pasa a su miembro más antiguo. Una quiniela vacía se elimina.',
             'La suscripción Premium continúa hasta que la canceles en App Store o Google Play.',
+            'Un reporte sobre el nombre de una quiniela caduca a los 90 días.',
             'Los registros del servidor caducan a los 30 días.',
           ],
         },

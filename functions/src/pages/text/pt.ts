@@ -29,7 +29,7 @@ export const pt: PageText = {
           items: [
             'Suas configurações e seu histórico de conversas ficam no seu celular.',
             'Para contar suas perguntas diárias ao assistente, guardamos um hash do identificador do aparelho.',
-            'Para limitar abusos, contamos algumas solicitações com um hash do seu endereço IP.',
+            'Para limitar abusos, contamos algumas solicitações com um hash do seu endereço IP, e-mail ou identificador de conta.',
             'Quando você denuncia algo, guardamos o texto denunciado.',
             'Quando você pede um e-mail de acesso, guardamos o endereço com o pedido.',
           ],
@@ -39,18 +39,18 @@ export const pt: PageText = {
           items: [
             'Seu e-mail, as datas do cadastro e do último acesso e o identificador da sua conta Google ou Apple, se você usar uma. O Google também envia seu nome e sua foto, que o app nunca mostra.',
             'Seu nome de exibição, idioma, tema, fuso horário e preferências de notificação.',
-            'O token de notificações do celular, se você as permitir, e o horário do seu último lembrete.',
+            'O token de notificações e o sistema operacional do celular, se você permitir notificações, e o horário do seu último lembrete.',
             'As seleções e os jogadores que você segue.',
-            'Seus bolões, palpites e pontos.',
+            'Seus bolões, palpites e pontos, e os bolões dos quais removeram você.',
             'Suas perguntas ao assistente, as respostas e a contagem diária de perguntas.',
             'A referência da sua assinatura na loja e a data de vencimento. Nunca vemos seus dados de pagamento.',
-            'Quais denúncias você enviou e as que outras pessoas enviaram sobre seus nomes.',
+            'Quais denúncias você enviou e as que outras pessoas enviaram sobre seu nome de exibição ou o nome de um bolão.',
           ],
         },
         {
           heading: 'O que outros torcedores veem',
           paragraphs: [
-            'Todos que têm conta podem ver seu nome de exibição e seus pontos no ranking global. Os participantes dos seus bolões privados também veem seu palpite depois que o jogo começa. Nenhum torcedor vê seu e-mail.',
+            'Todos que têm conta podem ver seu nome de exibição, sua data de entrada e seus pontos em cada jogo no ranking global. Os participantes dos seus bolões privados também veem seu palpite depois que o jogo começa. Nenhum torcedor vê seu e-mail.',
           ],
         },
         {
@@ -58,7 +58,8 @@ export const pt: PageText = {
           items: [
             'O Google (Firebase) opera o login, o banco de dados e nossos servidores.',
             'Nosso provedor de e-mail recebe seu endereço para entregar os e-mails de acesso.',
-            'Depois que você concorda, nosso provedor de modelo de linguagem recebe suas perguntas, a conversa recente, seu idioma e fuso horário e, quando você pergunta sobre seus bolões, os nomes, participantes e pontos deles. Ele nunca recebe o e-mail da sua conta.',
+            'Depois que você concorda, nosso provedor de modelo de linguagem recebe suas perguntas, a conversa recente, seu idioma e fuso horário e, quando você pergunta sobre seus bolões, os nomes, líderes e pontos deles. Ele nunca recebe o e-mail da sua conta.',
+            'Se você estiver entre os cinco primeiros de um bolão ou do ranking global, esse provedor também recebe seu nome de exibição e seus pontos quando outro participante pergunta sobre a classificação.',
             'A Apple e o Google entregam as notificações e processam as compras.',
           ],
           paragraphs: [
@@ -148,7 +149,7 @@ export const pt: PageText = {
             'Seus dados de acesso, perfil, configurações e token de notificações.',
             'Seus favoritos, palpites, pontos e participações em bolões.',
             'Seu histórico de conversas e a contagem de perguntas.',
-            'Nossos registros da sua assinatura e dos lembretes, e as denúncias feitas por você ou sobre você.',
+            'Nossos registros da sua assinatura e dos lembretes, e as denúncias feitas por você ou sobre seu nome de exibição.',
           ],
         },
         {
@@ -156,6 +157,7 @@ export const pt: PageText = {
           items: [
             'Um bolão seu passa para o participante mais antigo. Um bolão vazio é excluído.',
             'A assinatura Premium continua até você cancelar na App Store ou no Google Play.',
+            'Uma denúncia sobre o nome de um bolão expira após 90 dias.',
             'Os registros do servidor expiram em 30 dias.',
           ],
         },
