@@ -1,7 +1,8 @@
 import { escape } from 'es-toolkit';
 
+import { ACCENT_FILLS } from '../../../constants/theme';
 import type { Language } from '../../../domain/language';
-import { ACCENT_COLORS, DARK_COLORS, FONT_FAMILY, LIGHT_COLORS } from '../pages/webTheme';
+import { DARK_COLORS, FONT_FAMILY, LIGHT_COLORS } from '../pages/webTheme';
 import type { MailContent } from './Mailer';
 import { SIGN_IN_MAIL_TEXT } from './signInMailText';
 
@@ -31,7 +32,7 @@ const STYLES = {
   body: `margin:0 0 16px;font-size:15px;line-height:22px;color:${LIGHT_COLORS.textSecondary}`,
   button:
     'display:block;margin:24px 0 32px;padding:14px 24px;border-radius:999px;font-size:16px;' +
-    `font-weight:900;text-decoration:none;background:${ACCENT_COLORS.fill};color:${ACCENT_COLORS.label}`,
+    `font-weight:900;text-decoration:none;background:${ACCENT_FILLS.primary};color:${LIGHT_COLORS.onAccent}`,
   code:
     'margin:0;padding:16px;border-radius:12px;font-size:34px;font-weight:900;letter-spacing:8px;' +
     `background:${LIGHT_COLORS.surfaceVariant};color:${LIGHT_COLORS.textPrimary}`,

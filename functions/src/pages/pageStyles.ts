@@ -1,6 +1,7 @@
-import { ACCENT_COLORS, DARK_COLORS, FONT_FAMILY, LIGHT_COLORS, type WebColors } from './webTheme';
+import { ACCENT_FILLS, type Theme } from '../../../constants/theme';
+import { DARK_COLORS, FONT_FAMILY, LIGHT_COLORS } from './webTheme';
 
-function declareColorVariables(colors: WebColors): string {
+function declareColorVariables(colors: Theme['colors']): string {
   const declarations = Object.entries(colors).map(([name, color]) => `--${name}: ${color};`);
   return `:root { ${declarations.join(' ')} }`;
 }
@@ -25,7 +26,7 @@ header {
 .logo { position: relative; display: grid; place-items: center; width: 52px; height: 52px; font-size: 21px; }
 .logo::before {
   content: ''; position: absolute; inset: 0; transform: rotate(45deg);
-  border: 5px solid ${ACCENT_COLORS.fill}; border-left-color: var(--outline); border-radius: 50%;
+  border: 5px solid ${ACCENT_FILLS.primary}; border-left-color: var(--outline); border-radius: 50%;
 }
 
 main { display: grid; gap: 12px; padding: 24px; border-radius: 20px; background: var(--surface); }
@@ -39,7 +40,7 @@ a, li::marker { font-weight: 800; }
 
 .button { padding: 12px 24px; border-radius: 999px; font-weight: 900; text-decoration: none; }
 .button:active { opacity: 0.75; }
-.filled { background: ${ACCENT_COLORS.fill}; color: ${ACCENT_COLORS.label}; }
+.filled { background: ${ACCENT_FILLS.primary}; color: var(--onAccent); }
 .secondary, .code { background: var(--surfaceVariant); color: var(--textPrimary); }
 .code {
   padding: 12px 0; border-radius: 12px;
