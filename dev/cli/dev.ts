@@ -1,14 +1,9 @@
 import { once } from 'node:events';
 
+import { METRO_PORT } from '../emulators';
 import { DEV_SMTP_PORT } from '../mail/mailPort';
 import { startMailServer } from '../mail/mailServer';
-import {
-  buildDevFunctions,
-  METRO_PORT,
-  startEmulators,
-  startExpo,
-  waitForEmulators,
-} from './devProcesses';
+import { buildDevFunctions, startEmulators, startExpo, waitForEmulators } from './devProcesses';
 import { BACKEND_PORTS, connectToEmulators } from './emulatorAdmin';
 import { parseDevOptions, type DevOptions } from './options';
 import { assertInstalled, assertPortAvailable, PREREQUISITES } from './prerequisites';

@@ -3,10 +3,8 @@ import { writeFileSync } from 'node:fs';
 import { createInterface } from 'node:readline';
 
 import devConfig from '../../firebase.dev.json';
-import { DEV_PROJECT_ID, EMULATOR_PORTS } from '../emulators';
+import { DEV_PROJECT_ID, EMULATOR_PORTS, METRO_PORT } from '../emulators';
 import { waitForExit, type ProcessSupervisor } from './ProcessSupervisor';
-
-export const METRO_PORT = 8081;
 
 const DEV_CONFIG_PATH = 'firebase.dev.json';
 const LAN_CONFIG_PATH = 'firebase.lan.json';

@@ -15,7 +15,7 @@ export const PREREQUISITES: Prerequisite[] = [
   {
     command: 'java',
     versionArgument: '-version',
-    installHint: 'The Firestore emulator needs Java: install JDK 21.',
+    installHint: 'The Firestore emulator needs Java 17 or later.',
   },
   {
     command: 'firebase',

@@ -2,10 +2,8 @@ import type { IncomingHttpHeaders } from 'node:http';
 
 import type { AccountServices } from '../../../functions/src/accounts/createAccountFunctions';
 import { createSmtpMailer } from '../../../functions/src/accounts/smtpMailer';
-import { getDevPublicBaseUrl, LOOPBACK_HOST } from '../../emulators';
+import { getDevPublicBaseUrl, LOOPBACK_HOST, METRO_PORT } from '../../emulators';
 import { DEV_SMTP_PORT } from '../../mail/mailPort';
-
-const METRO_PORT = 8081;
 
 /** A phone opens the app in Expo Go, and any other browser opens the browser preview. */
 function getAppLinkPrefix(headers: IncomingHttpHeaders): string {
