@@ -1,6 +1,6 @@
 import { resolveKnockoutTeams } from '../bracket/resolveKnockoutTeams';
 import type { GroupTeam } from '../standings/groupTable';
-import { isMatchInPlay, isMatchUpcoming, STAGES, type Match } from '../tournament/match';
+import { isMatchRemaining, STAGES, type Match } from '../tournament/match';
 import { createRandomGenerator } from './random';
 import { simulateMatch } from './simulateMatch';
 import { computeMatchGoalRates, computeRatings } from './tournamentRatings';
@@ -44,7 +44,7 @@ export function simulateTitleProbabilities(
   const titleCounts: Record<string, number> = {};
 
   function completeMatch(match: Match): Match {
-    if (!isMatchUpcoming(match) && !isMatchInPlay(match)) return match;
+    if (!isMatchRemaining(match)) return match;
     const goalRates = computeMatchGoalRates(ratings, match);
     if (!goalRates || !match.homeTeamId || !match.awayTeamId) return match;
     // A team with a match to play is still in the tournament, even if it wins no simulation.

@@ -75,6 +75,10 @@ export function isMatchUpcoming({ status }: Pick<Match, 'status'>): boolean {
   return status === 'SCHEDULED' || status === 'POSTPONED';
 }
 
+export function isMatchRemaining(match: Pick<Match, 'status'>): boolean {
+  return isMatchUpcoming(match) || isMatchInPlay(match);
+}
+
 export function hasTeam(match: Match, teamId: string): boolean {
   return match.homeTeamId === teamId || match.awayTeamId === teamId;
 }
@@ -99,7 +103,5 @@ export function compareByKickoff(first: Match, second: Match): number {
 
 /** Returns the team's match in play or its next one. `matches` must be in kickoff order. */
 export function findNextMatch(matches: readonly Match[], teamId: string): Match | undefined {
-  return matches.find(
-    (match) => hasTeam(match, teamId) && (isMatchInPlay(match) || isMatchUpcoming(match)),
-  );
+  return matches.find((match) => hasTeam(match, teamId) && isMatchRemaining(match));
 }

@@ -3,6 +3,7 @@ import {
   createAssistantFunctions,
   type AssistantServices,
 } from './assistant/createAssistantFunctions';
+import { createModerationFunctions } from './moderation/createModerationFunctions';
 import {
   createNotificationFunctions,
   type NotificationServices,
@@ -29,6 +30,7 @@ export function createFunctions(services: FunctionServices): FunctionGroup {
     ...createTournamentFunctions(services),
     ...createAccountFunctions(services),
     ...createPoolFunctions(services),
+    ...createModerationFunctions(),
     ...createNotificationFunctions(services),
     ...createAssistantFunctions(services),
     ...createPremiumFunctions(services),

@@ -2,6 +2,7 @@ import { getFirestore, type Transaction } from 'firebase-admin/firestore';
 
 import { userSchema, type User } from '../../../domain/accounts/user';
 import { DomainError } from '../../../domain/errors';
+import { GLOBAL_POOL_ID } from '../../../domain/pools/pool';
 import { parseDocument } from './documents';
 
 /** Reads the caller's profile, and rejects an ID token that has outlived its account. */
@@ -11,4 +12,8 @@ export async function requireProfile(userId: string, transaction?: Transaction):
   const profile = parseDocument(snapshot, userSchema);
   if (!profile) throw new DomainError('UNAUTHENTICATED', `users/${userId} does not exist`);
   return profile;
+}
+
+export function listPrivatePoolIds({ poolIds }: User): string[] {
+  return poolIds.filter((poolId) => poolId !== GLOBAL_POOL_ID);
 }

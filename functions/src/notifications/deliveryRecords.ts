@@ -7,7 +7,8 @@ import { computeSha256 } from '../common/hash';
 import { TASK_TIMEOUT_SECONDS } from './notificationTasks';
 
 const LEASE_DURATION_MS = TASK_TIMEOUT_SECONDS * SECOND_MS;
-const RETENTION_MS = 30 * DAY_MS;
+// Outlasts the tournament, since a correction of any finished match enqueues its summary again.
+const RETENTION_MS = 90 * DAY_MS;
 
 const deliveryRecordSchema = z.object({ isComplete: z.boolean(), leasedUntil: instantSchema });
 

@@ -12,6 +12,7 @@ import type { Match } from '../../../domain/tournament/match';
 import { teamSchema } from '../../../domain/tournament/team';
 import { getPredictionReference, getProfileReference } from '../pools/references';
 import { readDocuments } from '../common/documents';
+import { listPrivatePoolIds } from '../common/profile';
 
 export function readUsers(userIds: string[]): Promise<User[]> {
   return readDocuments(userIds.map(getProfileReference), userSchema);
@@ -23,10 +24,6 @@ export async function readFixture(match: Match): Promise<Fixture> {
   const [home, away] = await readDocuments(references, teamSchema.pick({ names: true }));
   if (!home || !away) throw new Error(`matches/${match.id} requires ${paths.join(' and ')}`);
   return { match, teamNames: { home: home.names, away: away.names } };
-}
-
-export function listPrivatePoolIds({ poolIds }: User): string[] {
-  return poolIds.filter((poolId) => poolId !== GLOBAL_POOL_ID);
 }
 
 /** Maps each user's id to their global prediction or, failing that, to one of a private pool. */

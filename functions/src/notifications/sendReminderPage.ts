@@ -13,11 +13,12 @@ import {
 import { instantSchema } from '../../../domain/time';
 import type { Match } from '../../../domain/tournament/match';
 import { encodeDocument, readDocuments } from '../common/documents';
+import { listPrivatePoolIds } from '../common/profile';
 import { deliverOnce } from './deliveryRecords';
 import { queryUpcomingMatches } from './enqueueDueReminders';
 import type { ReminderPage } from './notificationTasks';
 import type { PushGateway } from './PushGateway';
-import { listPrivatePoolIds, readFixture, readPredictions, readUsers } from './recipientData';
+import { readFixture, readPredictions, readUsers } from './recipientData';
 import { sendPushes, type Push } from './sendPushes';
 
 const reminderSchema = z.object({

@@ -11,6 +11,7 @@ import {
 } from '../../../domain/pools/prediction';
 import { matchSchema } from '../../../domain/tournament/match';
 import { encodeDocument, parseDocuments, readDocuments } from '../common/documents';
+import { listPrivatePoolIds } from '../common/profile';
 import { buildMembership } from './memberships';
 import {
   getMatchReference,
@@ -26,10 +27,13 @@ interface NewMember {
   openPredictions: Prediction[];
 }
 
-export function assertBelowPoolLimit({ id, poolIds }: User): void {
-  const poolCount = poolIds.filter((poolId) => poolId !== GLOBAL_POOL_ID).length;
+export function assertBelowPoolLimit(profile: User): void {
+  const poolCount = listPrivatePoolIds(profile).length;
   if (poolCount >= MAX_POOLS_PER_USER) {
-    throw new DomainError('POOL_LIMIT_REACHED', `users/${id} is in ${poolCount} private pools`);
+    throw new DomainError(
+      'POOL_LIMIT_REACHED',
+      `users/${profile.id} is in ${poolCount} private pools`,
+    );
   }
 }
 

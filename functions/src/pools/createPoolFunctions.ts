@@ -1,7 +1,6 @@
 import { onDocumentUpdated, onDocumentWritten } from 'firebase-functions/firestore';
 import { onTaskDispatched } from 'firebase-functions/tasks';
 
-import { abuseReportRequestSchema } from '../../../domain/moderation/abuseReport';
 import {
   createPoolRequestSchema,
   joinPoolRequestSchema,
@@ -10,12 +9,7 @@ import {
 } from '../../../domain/pools/requests';
 import { hasResultChanged } from '../../../domain/pools/scoring';
 import { matchSchema } from '../../../domain/tournament/match';
-import { submitAbuseReport } from '../moderation/submitAbuseReport';
-import {
-  createAuthenticatedCallable,
-  createPublicCallable,
-  emptyRequestSchema,
-} from '../common/callable';
+import { createAuthenticatedCallable, emptyRequestSchema } from '../common/callable';
 import { parseDocument } from '../common/documents';
 import type { FunctionGroup } from '../common/functionGroup';
 import { PAGE_INSTANCE_OPTIONS, TASK_OPTIONS, type TaskQueue } from '../common/taskQueue';
@@ -33,7 +27,7 @@ export interface PoolServices {
 }
 
 /** Bounds the write rate of a large scoring job, at up to 500 writes per page. */
-const MAX_CONCURRENT_PAGE_COUNT = 20;
+export const MAX_CONCURRENT_PAGE_COUNT = 20;
 
 export function createPoolFunctions({ taskQueue }: PoolServices): FunctionGroup {
   return {
@@ -46,7 +40,6 @@ export function createPoolFunctions({ taskQueue }: PoolServices): FunctionGroup 
     getGlobalRank: createAuthenticatedCallable(emptyRequestSchema, (_request, userId) =>
       getGlobalRank(userId),
     ),
-    submitAbuseReport: createPublicCallable(abuseReportRequestSchema, submitAbuseReport),
 
     onDisplayNameChanged: onDocumentUpdated(
       { document: 'users/{userId}', retry: true },

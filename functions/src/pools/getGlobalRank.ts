@@ -2,9 +2,8 @@ import type { Query } from 'firebase-admin/firestore';
 
 import { DomainError } from '../../../domain/errors';
 import { GLOBAL_POOL_ID } from '../../../domain/pools/pool';
-import { RANKING_ORDER } from '../../../domain/pools/ranking';
 import type { GlobalRankResponse } from '../../../domain/pools/requests';
-import { getMembershipReference, queryPoolMemberships } from './references';
+import { getMembershipReference, queryLeaderboard } from './references';
 
 async function countDocuments(query: Query): Promise<number> {
   return (await query.count().get()).data().count;
@@ -17,10 +16,7 @@ export async function getGlobalRank(userId: string): Promise<GlobalRankResponse>
     throw new DomainError('UNAUTHENTICATED', `${membership.ref.path} does not exist`);
   }
 
-  let leaderboard = queryPoolMemberships(GLOBAL_POOL_ID);
-  for (const { field, direction } of RANKING_ORDER) {
-    leaderboard = leaderboard.orderBy(field, direction);
-  }
+  const leaderboard = queryLeaderboard(GLOBAL_POOL_ID);
   const [precedingCount, followingCount] = await Promise.all([
     countDocuments(leaderboard.endBefore(membership)),
     countDocuments(leaderboard.startAfter(membership)),

@@ -1,6 +1,7 @@
 import { getFirestore, type DocumentReference, type Query } from 'firebase-admin/firestore';
 
 import { getMembershipId } from '../../../domain/pools/membership';
+import { RANKING_ORDER } from '../../../domain/pools/ranking';
 
 export function getProfileReference(userId: string): DocumentReference {
   return getFirestore().doc(`users/${userId}`);
@@ -28,6 +29,12 @@ export function getInviteReference(inviteCode: string): DocumentReference {
 
 export function queryPoolMemberships(poolId: string): Query {
   return getFirestore().collection('memberships').where('poolId', '==', poolId);
+}
+
+export function queryLeaderboard(poolId: string): Query {
+  let query = queryPoolMemberships(poolId);
+  for (const { field, direction } of RANKING_ORDER) query = query.orderBy(field, direction);
+  return query;
 }
 
 export function queryPoolPredictions(poolId: string): Query {

@@ -11,7 +11,10 @@ import { teamSchema } from '../../../domain/tournament/team';
 import { parseDocuments, readDocument } from '../common/documents';
 
 export interface TournamentCache {
-  /** Matches are in kickoff order, and standings in group and rank order. */
+  /**
+   * Matches are in kickoff order, and standings in group and rank order. It resolves to the same
+   * object while no document changes, so callers can memoize by snapshot.
+   */
   getSnapshot(): Promise<TournamentSnapshot>;
 }
 
@@ -25,6 +28,7 @@ async function updateDocuments<Document extends { id: string; updatedAt: number 
     .collection(collectionName)
     .where('updatedAt', '>', Timestamp.fromMillis(cursor))
     .get();
+  if (changes.empty) return cachedDocuments;
   return Object.values(indexById([...cachedDocuments, ...parseDocuments(changes, schema)]));
 }
 
@@ -35,6 +39,13 @@ async function updateSnapshot(snapshot: TournamentSnapshot): Promise<TournamentS
     updateDocuments('matches', matchSchema, snapshot.matches),
     updateDocuments('standings', standingRowSchema, snapshot.standings),
   ]);
+  const isUnchanged =
+    teams === snapshot.teams &&
+    players === snapshot.players &&
+    matches === snapshot.matches &&
+    standings === snapshot.standings;
+  if (isUnchanged) return snapshot;
+
   matches.sort(compareByKickoff);
   standings.sort(
     (first, second) => first.group.localeCompare(second.group) || first.rank - second.rank,

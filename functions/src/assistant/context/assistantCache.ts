@@ -17,29 +17,6 @@ export interface AssistantCache extends TournamentCache {
   getTitleProbabilities(snapshot: TournamentSnapshot): Record<string, number>;
 }
 
-function getSnapshotVersion({
-  datasetId,
-  teams,
-  players,
-  matches,
-  standings,
-}: TournamentSnapshot): string {
-  const updateTimes = [...teams, ...players, ...matches].map(({ updatedAt }) => updatedAt);
-  return JSON.stringify([datasetId, updateTimes, standings]);
-}
-
-/** Returns the same object while no document changes, so that `memoizeBySnapshot` can reuse it. */
-function createSnapshotCache(): AssistantCache['getSnapshot'] {
-  const tournamentCache = createTournamentCache();
-  let entry: { version: string; snapshot: TournamentSnapshot } | undefined;
-  return async () => {
-    const snapshot = await tournamentCache.getSnapshot();
-    const version = getSnapshotVersion(snapshot);
-    if (entry?.version !== version) entry = { version, snapshot };
-    return entry.snapshot;
-  };
-}
-
 function createMatchContentCache(): AssistantCache['getMatchContent'] {
   const entries = new Map<
     string,
@@ -74,7 +51,7 @@ function createTitleProbabilityCache(): AssistantCache['getTitleProbabilities'] 
 
 export function createAssistantCache(): AssistantCache {
   return {
-    getSnapshot: createSnapshotCache(),
+    ...createTournamentCache(),
     getMatchContent: createMatchContentCache(),
     getTitleProbabilities: createTitleProbabilityCache(),
   };

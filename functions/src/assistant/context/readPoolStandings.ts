@@ -1,10 +1,11 @@
 import type { User } from '../../../../domain/accounts/user';
 import { getMembershipId, membershipSchema } from '../../../../domain/pools/membership';
 import { GLOBAL_POOL_ID, poolSchema } from '../../../../domain/pools/pool';
-import { RANKING_ORDER, rankMembers } from '../../../../domain/pools/ranking';
+import { rankMembers } from '../../../../domain/pools/ranking';
 import { getGlobalRank } from '../../pools/getGlobalRank';
-import { queryPoolMemberships } from '../../pools/references';
+import { queryLeaderboard, queryPoolMemberships } from '../../pools/references';
 import { parseDocuments, readDocument } from '../../common/documents';
+import { listPrivatePoolIds } from '../../common/profile';
 import type { PoolStanding } from '../facts/describePools';
 
 const LEADER_COUNT = 5;
@@ -26,10 +27,7 @@ async function readGlobalStanding(userId: string): Promise<PoolStanding | null> 
     membershipSchema,
   );
   if (!membership) return null;
-  const leaderQuery = RANKING_ORDER.reduce(
-    (query, { field, direction }) => query.orderBy(field, direction),
-    queryPoolMemberships(GLOBAL_POOL_ID).limit(LEADER_COUNT),
-  );
+  const leaderQuery = queryLeaderboard(GLOBAL_POOL_ID).limit(LEADER_COUNT);
   const [{ rank }, leaders] = await Promise.all([getGlobalRank(userId), leaderQuery.get()]);
   return {
     name: null,
@@ -39,11 +37,10 @@ async function readGlobalStanding(userId: string): Promise<PoolStanding | null> 
 }
 
 /** The user's private pools, and then the global pool. */
-export async function readPoolStandings({ id, poolIds }: User): Promise<PoolStanding[]> {
-  const privatePoolIds = poolIds.filter((poolId) => poolId !== GLOBAL_POOL_ID);
+export async function readPoolStandings(profile: User): Promise<PoolStanding[]> {
   const standings = await Promise.all([
-    ...privatePoolIds.map((poolId) => readPrivateStanding(poolId, id)),
-    readGlobalStanding(id),
+    ...listPrivatePoolIds(profile).map((poolId) => readPrivateStanding(poolId, profile.id)),
+    readGlobalStanding(profile.id),
   ]);
   return standings.filter((standing) => standing !== null);
 }

@@ -3,7 +3,7 @@ import { uniq } from 'es-toolkit';
 import { DAY_MS } from '../../../../domain/time';
 import {
   findNextMatch,
-  isMatchInPlay,
+  isMatchRemaining,
   isMatchUpcoming,
   type Match,
 } from '../../../../domain/tournament/match';
@@ -24,10 +24,6 @@ const DAY_OFFSETS = [
   ['today', 0],
   ['tomorrow', 1],
 ] as const;
-
-function isMatchUndecided(match: Match): boolean {
-  return isMatchUpcoming(match) || isMatchInPlay(match);
-}
 
 function listNamedDays(question: ParsedQuestion, { scope, now }: QuestionData): string[] {
   return DAY_OFFSETS.filter(([topic]) => hasTopic(question, topic)).map(([, dayOffset]) =>
@@ -63,7 +59,7 @@ export function listForecastSections(question: ParsedQuestion, data: QuestionDat
   const isReview =
     namedMatches.length > 0 && namedMatches.every(({ status }) => status === 'FINISHED');
   if (isReview || !(isPreview || hasTopic(question, 'forecast', 'title'))) return [];
-  if (!matches.some(isMatchUndecided)) return [];
+  if (!matches.some(isMatchRemaining)) return [];
 
   const dayMatches = listNamedDays(question, data).flatMap((day) => listDayMatches(data, day));
   const nextMatches = listSubjectTeamIds(question).flatMap(
@@ -72,7 +68,7 @@ export function listForecastSections(question: ParsedQuestion, data: QuestionDat
   const forecastMatches =
     [namedMatches, nextMatches, dayMatches].find((list) => list.length > 0) ?? [];
   const matchSections = uniq(forecastMatches)
-    .filter(isMatchUndecided)
+    .filter(isMatchRemaining)
     .slice(0, MAX_LISTED_MATCH_COUNT)
     .flatMap((match) => describeForecast(scope, match, { hasSuggestedScore: isPremium }));
   if (matchSections.length > 0 && !hasTopic(question, 'title')) return matchSections;

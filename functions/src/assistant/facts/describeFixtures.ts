@@ -15,7 +15,7 @@ function formatScheduleEntry(scope: FactScope, match: Match): string {
     ? formatStage(scope, match)
     : scope.getLabel('matchNumber', { number: getMatchNumber(match.id) });
   const time = match.isKickoffConfirmed ? `${scope.formatTime(match.kickoffUtc)} ` : '';
-  return `${time}${scoreline} (${reference}, ${match.city})`;
+  return `${time}${scoreline} (${reference}, ${scope.getCityName(match)})`;
 }
 
 /** Every match, with one fact per day and stage. */

@@ -25,7 +25,7 @@ export function describeMatch(
       ...(details ? listTacticalFacts(scope, match, details) : []),
       { label: getLabel('stage'), value: formatStage(scope, match) },
       { label: getLabel('kickoff'), value: formatKickoff(scope, match) },
-      { label: getLabel('venue'), value: `${match.venue}, ${match.city}` },
+      { label: getLabel('venue'), value: `${match.venue}, ${scope.getCityName(match)}` },
       ...createFacts(getLabel('halfTimeScore'), halfTimeScore && formatScore(halfTimeScore)),
       ...createFacts(getLabel('regulationScore'), regulationScore && formatScore(regulationScore)),
       ...listMinorEventFacts(scope, events),

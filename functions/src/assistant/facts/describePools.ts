@@ -1,6 +1,6 @@
 import type { RankedMember } from '../../../../domain/pools/ranking';
 import { EXACT_SCORE_POINTS } from '../../../../domain/pools/scoring';
-import { isMatchInPlay, isMatchUpcoming } from '../../../../domain/tournament/match';
+import { isMatchRemaining } from '../../../../domain/tournament/match';
 import type { FactScope } from './factScope';
 import { createFacts, type Fact, type FactSection } from './factSection';
 
@@ -14,9 +14,7 @@ export interface PoolStanding {
 
 function describePool(scope: FactScope, { name, ownMember, leaders }: PoolStanding): FactSection {
   const { getLabel } = scope;
-  const remainingMatches = scope.snapshot.matches.filter(
-    (match) => isMatchUpcoming(match) || isMatchInPlay(match),
-  );
+  const remainingMatches = scope.snapshot.matches.filter(isMatchRemaining);
   const leaderPoints = leaders[0]?.points ?? ownMember.points;
   // Users choose these names, so they are quoted to set them apart from the data around them.
   const title =

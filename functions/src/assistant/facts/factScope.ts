@@ -1,4 +1,6 @@
+import { translateCity } from '../../../../domain/cityNames';
 import type { Language } from '../../../../domain/language';
+import type { Match } from '../../../../domain/tournament/match';
 import type { TournamentSnapshot } from '../../../../domain/tournament/snapshot';
 import { FACT_LABELS } from './factLabels';
 import { STATISTIC_LABELS, type Statistic } from './statisticLabels';
@@ -13,6 +15,7 @@ export interface FactScope {
   getLabel(key: keyof typeof LABELS, values?: Record<string, unknown>): string;
   getTeamName(teamId: string | null): string;
   getPlayerName(playerId: string): string;
+  getCityName(match: Match): string;
   /** `Mon 29 June` */
   formatDay(instant: number): string;
   /** `Monday 29 June 2026` */
@@ -61,6 +64,7 @@ export function createFactScope(
       LABELS[key][language].replace(/\{(\w+)\}/g, (_placeholder, name) => String(values[name])),
     getTeamName: (teamId) => teamNames.get(teamId ?? '') ?? '?',
     getPlayerName: (playerId) => playerNames.get(playerId) ?? '?',
+    getCityName: ({ city }) => translateCity(city, language),
     formatDay: dayFormat.format,
     formatFullDate: new Intl.DateTimeFormat(locale, { timeZone, dateStyle: 'full' }).format,
     formatTime: timeFormat.format,

@@ -57,6 +57,6 @@ export function formatKickoff(scope: FactScope, match: Match): string {
 
 /** `Brazil v Japan, Mon 29 June 14:00 (Round of 32, NRG Stadium, Houston)` */
 export function formatFixture(scope: FactScope, match: Match): string {
-  const notes = [formatStage(scope, match), match.venue, match.city];
+  const notes = [formatStage(scope, match), match.venue, scope.getCityName(match)];
   return appendNotes(`${formatScoreline(scope, match)}, ${formatKickoff(scope, match)}`, notes);
 }
