@@ -1,9 +1,8 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import { omit } from 'es-toolkit';
 
-import { deleteDocument } from '../support/poolDocuments';
 import { registerRulesEnvironment } from '../support/rulesEnvironment';
-import { seedDocument, seedUser } from '../support/seed';
+import { deleteDocument, seedDocument, seedUser } from '../support/seed';
 
 const TEAM_PATH = 'follows/user-1_BRA';
 const PLAYER_PATH = 'follows/user-1_BRA-07';

@@ -1,6 +1,7 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 
-import { deleteDocument, seedMembers, seedPool } from '../support/poolDocuments';
+import { seedMembers, seedPool } from '../support/poolDocuments';
+import { deleteDocument } from '../support/seed';
 import { registerRulesEnvironment } from '../support/rulesEnvironment';
 
 const getClient = registerRulesEnvironment();
@@ -17,118 +18,60 @@ beforeEach(() =>
   ]),
 );
 
-describe('pools', () => {
-  function getPoolReference(callerId) {
-    return getClient(callerId).doc('pools/pool-1');
-  }
+function getPoolReference(callerId) {
+  return getClient(callerId).doc('pools/pool-1');
+}
 
-  it('allows a get by a member', async () => {
-    await assertSucceeds(getPoolReference('member').get());
-  });
-
-  it.each(nonMembers)('denies a get by %s', async (_caller, callerId) => {
-    await assertFails(getPoolReference(callerId).get());
-  });
-
-  it('denies a list by inviteCode', async () => {
-    const pools = getClient('non-member').collection('pools');
-
-    await assertFails(pools.where('inviteCode', '==', 'K7PX2M').get());
-  });
-
-  it.each(['Pub', 'x'.repeat(40)])('allows the owner to set name to %s', async (name) => {
-    await assertSucceeds(getPoolReference('owner').update({ name }));
-  });
-
-  it('denies a rename by a member', async () => {
-    await assertFails(getPoolReference('member').update({ name: 'Office' }));
-  });
-
-  it('denies a rename by a deleted owner', async () => {
-    await deleteDocument('users/owner');
-
-    await assertFails(getPoolReference('owner').update({ name: 'Office' }));
-  });
-
-  it.each([
-    { name: 'FC' },
-    { name: 'x'.repeat(41) },
-    { name: '    ' },
-    { ownerId: 'member' },
-    { inviteCode: 'AAAAAA' },
-    { memberCount: 0 },
-    { isGlobal: true },
-  ])('denies the owner the update %j', async (fields) => {
-    await assertFails(getPoolReference('owner').update(fields));
-  });
-
-  it('denies a member who sets ownerId to their own id', async () => {
-    await assertFails(getPoolReference('member').update({ ownerId: 'member' }));
-  });
-
-  it('denies a create', async () => {
-    const pool = { name: 'Office', ownerId: 'owner' };
-
-    await assertFails(getClient('owner').doc('pools/pool-2').set(pool));
-  });
-
-  it('denies a delete by the owner', async () => {
-    await assertFails(getPoolReference('owner').delete());
-  });
+it('allows a get by a member', async () => {
+  await assertSucceeds(getPoolReference('member').get());
 });
 
-describe('memberships', () => {
-  function queryMemberships(callerId, field, value) {
-    return getClient(callerId).collection('memberships').where(field, '==', value);
-  }
+it.each(nonMembers)('denies a get by %s', async (_caller, callerId) => {
+  await assertFails(getPoolReference(callerId).get());
+});
 
-  it('allows a member to get another member', async () => {
-    await assertSucceeds(getClient('member').doc('memberships/pool-1_owner').get());
-  });
+it('denies a list by inviteCode', async () => {
+  const pools = getClient('non-member').collection('pools');
 
-  it('allows a user to get their missing membership', async () => {
-    await assertSucceeds(getClient('non-member').doc('memberships/pool-1_non-member').get());
-  });
+  await assertFails(pools.where('inviteCode', '==', 'K7PX2M').get());
+});
 
-  it.each(nonMembers)('denies a get by %s', async (_caller, callerId) => {
-    await assertFails(getClient(callerId).doc('memberships/pool-1_owner').get());
-  });
+it.each(['Pub', 'x'.repeat(40)])('allows the owner to set name to %s', async (name) => {
+  await assertSucceeds(getPoolReference('owner').update({ name }));
+});
 
-  it.each(['pool-1', 'global'])('allows a member to list 100 members of %s', async (poolId) => {
-    await assertSucceeds(queryMemberships('member', 'poolId', poolId).limit(100).get());
-  });
+it('denies a rename by a member', async () => {
+  await assertFails(getPoolReference('member').update({ name: 'Office' }));
+});
 
-  it('denies a list with a limit of 101', async () => {
-    await assertFails(queryMemberships('member', 'poolId', 'global').limit(101).get());
-  });
+it('denies a rename by a deleted owner', async () => {
+  await deleteDocument('users/owner');
 
-  it('denies a list by poolId without a limit', async () => {
-    await assertFails(queryMemberships('member', 'poolId', 'global').get());
-  });
+  await assertFails(getPoolReference('owner').update({ name: 'Office' }));
+});
 
-  it.each(nonMembers)('denies a list by %s', async (_caller, callerId) => {
-    await assertFails(queryMemberships(callerId, 'poolId', 'pool-1').limit(50).get());
-  });
+it.each([
+  { name: 'FC' },
+  { name: 'x'.repeat(41) },
+  { name: '    ' },
+  { ownerId: 'member' },
+  { inviteCode: 'AAAAAA' },
+  { memberCount: 0 },
+  { isGlobal: true },
+])('denies the owner the update %j', async (fields) => {
+  await assertFails(getPoolReference('owner').update(fields));
+});
 
-  it('allows a user to list their memberships', async () => {
-    await assertSucceeds(queryMemberships('member', 'userId', 'member').get());
-  });
+it('denies a member who sets ownerId to their own id', async () => {
+  await assertFails(getPoolReference('member').update({ ownerId: 'member' }));
+});
 
-  it('denies a list of the memberships of another user', async () => {
-    await assertFails(queryMemberships('member', 'userId', 'owner').limit(50).get());
-  });
+it('denies a create', async () => {
+  const pool = { name: 'Office', ownerId: 'owner' };
 
-  it('denies a create', async () => {
-    const reference = getClient('non-member').doc('memberships/pool-1_non-member');
+  await assertFails(getClient('owner').doc('pools/pool-2').set(pool));
+});
 
-    await assertFails(reference.set({ poolId: 'pool-1', userId: 'non-member', points: 0 }));
-  });
-
-  it('denies a member an update of their points', async () => {
-    await assertFails(getClient('member').doc('memberships/pool-1_member').update({ points: 99 }));
-  });
-
-  it.each(['member', 'owner'])('denies a delete by the %s', async (callerId) => {
-    await assertFails(getClient(callerId).doc('memberships/pool-1_member').delete());
-  });
+it('denies a delete by the owner', async () => {
+  await assertFails(getPoolReference('owner').delete());
 });

@@ -5,9 +5,9 @@ import { serverTimestamp } from 'firebase/firestore';
 import { isMatchOpen } from '../../domain/pools/prediction';
 import { DAY_MS, MINUTE_MS } from '../../domain/time';
 import { buildMatch } from '../support/builders';
-import { buildPoolIds, deleteDocument, seedPool, seedPrediction } from '../support/poolDocuments';
+import { buildPoolIds, seedPool, seedPrediction } from '../support/poolDocuments';
 import { registerRulesEnvironment } from '../support/rulesEnvironment';
-import { readFields, seedMatch, seedUser } from '../support/seed';
+import { deleteDocument, readFields, seedMatch, seedUser } from '../support/seed';
 
 const SAVED_PATH = 'predictions/pool-1_M001_user-1';
 const NEW_PATH = 'predictions/global_M001_user-1';

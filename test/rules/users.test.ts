@@ -3,9 +3,8 @@ import { deleteField } from 'firebase/firestore';
 
 import { displayNameSchema } from '../../domain/accounts/user';
 import { buildUser } from '../support/builders';
-import { deleteDocument } from '../support/poolDocuments';
 import { registerRulesEnvironment } from '../support/rulesEnvironment';
-import { seedUser } from '../support/seed';
+import { deleteDocument, seedUser } from '../support/seed';
 
 const getClient = registerRulesEnvironment();
 const { notificationTypes } = buildUser();

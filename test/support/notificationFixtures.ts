@@ -8,6 +8,13 @@ export const TEAM_NAMES = {
   away: { en: 'South Africa', pt: 'África do Sul', es: 'Sudáfrica' },
 };
 
+export const GOAL_PAYLOAD = {
+  eventId: 'M001:goal:M001-E01',
+  title: 'Goal! Mexico 1–0 South Africa',
+  body: "Julián Quiñones 9'",
+  target: { screen: 'match', matchId: 'M001' },
+};
+
 export function buildGoal(overrides = {}) {
   return {
     id: 'goal-1',

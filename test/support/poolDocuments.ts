@@ -75,20 +75,3 @@ export function seedPredictions(overridesList) {
 export function seedPrediction(overrides = {}) {
   return seedPredictions([overrides]);
 }
-
-export function deleteDocument(path) {
-  return getFirestore().doc(path).delete();
-}
-
-export async function listDocumentIds(collectionId) {
-  const snapshot = await getFirestore().collection(collectionId).select().get();
-  return snapshot.docs.map(({ id }) => id);
-}
-
-/** The fields of every document in the project, by path. */
-export async function readAllDocuments() {
-  const collections = await getFirestore().listCollections();
-  const snapshots = await Promise.all(collections.map((collection) => collection.get()));
-  const documents = snapshots.flatMap(({ docs }) => docs);
-  return Object.fromEntries(documents.map((document) => [document.ref.path, document.data()]));
-}

@@ -24,6 +24,23 @@ export async function readFields(path) {
   return (await getFirestore().doc(path).get()).data();
 }
 
+export function deleteDocument(path) {
+  return getFirestore().doc(path).delete();
+}
+
+export async function listDocumentIds(collectionId) {
+  const snapshot = await getFirestore().collection(collectionId).select().get();
+  return snapshot.docs.map(({ id }) => id);
+}
+
+/** The fields of every document in the project, by path. */
+export async function readAllDocuments() {
+  const collections = await getFirestore().listCollections();
+  const snapshots = await Promise.all(collections.map((collection) => collection.get()));
+  const documents = snapshots.flatMap(({ docs }) => docs);
+  return Object.fromEntries(documents.map((document) => [document.ref.path, document.data()]));
+}
+
 /** Starts the app's sync. Each seeded tournament collection then replaces the bundled one. */
 export function seedFeedStatus(overrides) {
   return seedDocument('feedStatus/current', {

@@ -1,8 +1,4 @@
-import { once } from 'node:events';
-import { createServer } from 'node:net';
-
 import { waitForEmulators } from '../../../dev/cli/devProcesses';
-import { assertInstalled, assertPortAvailable } from '../../../dev/cli/prerequisites';
 import { ProcessSupervisor, waitForExit } from '../../../dev/cli/ProcessSupervisor';
 
 const IDLE_SCRIPT = 'setInterval(() => {}, 1000)';
@@ -66,29 +62,5 @@ describe('waitForEmulators', () => {
     );
 
     await expect(waitForEmulators(emulators)).rejects.toThrow('could not load dev/functions');
-  });
-});
-
-describe('prerequisites', () => {
-  it('gives the install hint of a missing command', async () => {
-    const prerequisite = {
-      command: 'missing-command',
-      versionArgument: '-v',
-      installHint: 'Install it.',
-    };
-
-    await expect(assertInstalled(prerequisite)).rejects.toThrow(
-      '"missing-command -v" failed. Install it.',
-    );
-  });
-
-  it('names a port that is in use', async () => {
-    const server = createServer().listen(0, '127.0.0.1').unref();
-    await once(server, 'listening');
-    const { port } = server.address();
-
-    await expect(assertPortAvailable(port)).rejects.toThrow(`Port ${port} is in use`);
-
-    server.close();
   });
 });

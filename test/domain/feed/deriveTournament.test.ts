@@ -19,7 +19,7 @@ const LINEUPS = {
 };
 
 /** Derives one feed document per state of M001 at `now`, and returns the last tournament. */
-function deriveAfter(matchStates, now = KICKOFF + 2 * HOUR_MS) {
+function deriveTournamentAfter(matchStates, now = KICKOFF + 2 * HOUR_MS) {
   let derived = { historiesByMatchId: {} };
   for (const matchFields of matchStates) {
     derived = deriveTournament(
@@ -33,7 +33,7 @@ function deriveAfter(matchStates, now = KICKOFF + 2 * HOUR_MS) {
 
 function deriveFinishedMatchWith(eventFields) {
   const events = eventFields.map((fields, index) => buildFeedEvent({ id: `e${index}`, ...fields }));
-  return deriveAfter([buildFinishedFields({ lineups: LINEUPS, events })]);
+  return deriveTournamentAfter([buildFinishedFields({ lineups: LINEUPS, events })]);
 }
 
 function findPlayer({ players }, playerId) {
@@ -46,33 +46,37 @@ function buildSubstitution(minute, playerId, replacedPlayerId) {
 
 describe('derived match', () => {
   it('has null goals while it is LIVE without a reported score', () => {
-    const [match] = deriveAfter([buildLiveFields([], { score: {} })]).matches;
+    const [match] = deriveTournamentAfter([buildLiveFields([], { score: {} })]).matches;
 
     expect(match).toMatchObject({ status: 'LIVE', homeGoals: null, awayGoals: null });
   });
 
   it('has a winner after a decided group match', () => {
-    expect(deriveAfter([buildFinishedFields()]).matches[0].winnerTeamId).toBe('MEX');
+    expect(deriveTournamentAfter([buildFinishedFields()]).matches[0].winnerTeamId).toBe('MEX');
   });
 
   it('has no winner while a team leads', () => {
-    expect(deriveAfter([buildLiveFields([buildFeedEvent()])]).matches[0].winnerTeamId).toBeNull();
+    expect(
+      deriveTournamentAfter([buildLiveFields([buildFeedEvent()])]).matches[0].winnerTeamId,
+    ).toBeNull();
   });
 
   it('starts at the actual kickoff when the feed jumps from SCHEDULED to FINISHED', () => {
-    expect(deriveAfter([{}, buildFinishedFields()]).matches[0].startedAt).toBe(KICKOFF);
+    expect(deriveTournamentAfter([{}, buildFinishedFields()]).matches[0].startedAt).toBe(KICKOFF);
   });
 
   it('starts at the actual kickoff when that precedes the scheduled one', () => {
     const live = buildLiveFields([], { startedAt: '2026-06-11T18:45:00Z' });
 
-    expect(deriveAfter([{}, live]).matches[0].startedAt).toBe(KICKOFF - 15 * MINUTE_MS);
+    expect(deriveTournamentAfter([{}, live]).matches[0].startedAt).toBe(KICKOFF - 15 * MINUTE_MS);
   });
 
   it.each(['SCHEDULED', 'POSTPONED', 'CANCELLED'])(
     'keeps startedAt when a started match becomes %s',
     (status) => {
-      expect(deriveAfter([buildLiveFields(), { status }]).matches[0].startedAt).toBe(KICKOFF);
+      expect(deriveTournamentAfter([buildLiveFields(), { status }]).matches[0].startedAt).toBe(
+        KICKOFF,
+      );
     },
   );
 
@@ -83,7 +87,7 @@ describe('derived match', () => {
   ])(
     'has isBackfilled $expected when it goes from $firstState.status to FINISHED after $hourCount hours',
     ({ firstState, hourCount, expected }) => {
-      const { matches } = deriveAfter(
+      const { matches } = deriveTournamentAfter(
         [firstState, buildFinishedFields()],
         KICKOFF + hourCount * HOUR_MS,
       );
@@ -151,7 +155,9 @@ describe('derived player', () => {
   });
 
   it('does not count a goal before full time', () => {
-    expect(findPlayer(deriveAfter([buildLiveFields([buildFeedEvent()])]), 'MEX-09').goals).toBe(0);
+    expect(
+      findPlayer(deriveTournamentAfter([buildLiveFields([buildFeedEvent()])]), 'MEX-09').goals,
+    ).toBe(0);
   });
 });
 
@@ -159,7 +165,7 @@ describe('derived team', () => {
   it('has no average for a statistic that the feed does not report', () => {
     const teamStats = { home: { shots: 12 }, away: {} };
 
-    const { teams } = deriveAfter([buildFinishedFields({ teamStats })]);
+    const { teams } = deriveTournamentAfter([buildFinishedFields({ teamStats })]);
 
     expect(teams.find(({ id }) => id === 'MEX').averageStats).toEqual({ shots: 12 });
   });

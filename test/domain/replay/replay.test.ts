@@ -37,7 +37,7 @@ function getElapsedMinutes(matchId, instant) {
   return (instant - Date.parse(findMatch(results, matchId).kickoffUtc)) / MINUTE_MS;
 }
 
-function replayAfter(matchId, elapsedMinutes) {
+function replayMatchAfter(matchId, elapsedMinutes) {
   const result = findMatch(results, matchId);
   return replayMatch(result, Date.parse(result.kickoffUtc) + elapsedMinutes * MINUTE_MS);
 }
@@ -120,11 +120,11 @@ describe('replayMatch', () => {
     [150, { matchPeriod: 'SHOOTOUT', score: { penalties: { home: 0, away: 1 } } }],
     [160, { status: 'FINISHED', score: { penalties: { home: 3, away: 4 } } }],
   ])('reports M074 as it stood %i minutes after kickoff', (elapsedMinutes, expectedFields) => {
-    expect(replayAfter('M074', elapsedMinutes)).toMatchObject(expectedFields);
+    expect(replayMatchAfter('M074', elapsedMinutes)).toMatchObject(expectedFields);
   });
 
   it('extends a half to its last event in added time', () => {
-    expect(replayAfter('M049', 47)).toMatchObject({
+    expect(replayMatchAfter('M049', 47)).toMatchObject({
       minute: 45,
       addedMinute: 3,
       score: { current: { home: 0, away: 2 } },

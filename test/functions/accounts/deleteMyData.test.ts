@@ -3,6 +3,7 @@ import { getAuth } from 'firebase-admin/auth';
 import { WriteBatch } from 'firebase-admin/firestore';
 
 import { createAssistantFunctions } from '../../../functions/src/assistant/createAssistantFunctions';
+import { createModerationFunctions } from '../../../functions/src/moderation/createModerationFunctions';
 import { createPoolFunctions } from '../../../functions/src/pools/createPoolFunctions';
 import { computeSha256 } from '../../../functions/src/common/hash';
 import { createAccountBackend } from '../../support/accountBackend';
@@ -11,9 +12,9 @@ import { CannedAssistantModel } from '../../support/CannedAssistantModel';
 import { invokeCallable } from '../../support/invokeCallable';
 import { createNotificationBackend } from '../../support/notificationBackend';
 import { seedFollow } from '../../support/notificationFixtures';
-import { readAllDocuments, seedPool, seedPredictions } from '../../support/poolDocuments';
+import { seedPool, seedPredictions } from '../../support/poolDocuments';
 import { createPremiumBackend } from '../../support/premiumBackend';
-import { readFields, seedFeedStatus } from '../../support/seed';
+import { readAllDocuments, readFields, seedFeedStatus } from '../../support/seed';
 
 const USER_ID = 'deleted-user';
 const EMAIL = 'deleted@example.com';
@@ -32,22 +33,25 @@ const WRITING_CALLS = [
 
 let functions, taskQueue;
 
-function callAs(userId, functionName, request = {}) {
+function invokeAsUser(userId, functionName, request = {}) {
   return invokeCallable(functions[functionName], request, { userId });
 }
 
 /** Leaves a trace of USER_ID in every collection that can hold one. */
 async function useEveryFeature() {
-  await callAs(null, 'requestSignInLink', { email: EMAIL, language: 'en' });
-  for (const [functionName, request] of WRITING_CALLS) await callAs(USER_ID, functionName, request);
+  await invokeAsUser(null, 'requestSignInLink', { email: EMAIL, language: 'en' });
+  for (const [functionName, request] of WRITING_CALLS)
+    await invokeAsUser(USER_ID, functionName, request);
   await seedFollow(USER_ID);
   await seedPredictions(['global', 'pool-1'].map((poolId) => ({ poolId, userId: USER_ID })));
 
-  const { poolId, inviteCode } = await callAs(OTHER_USER_ID, 'createPool', { name: 'Family' });
-  await callAs(USER_ID, 'joinPool', { code: inviteCode });
-  await callAs(OTHER_USER_ID, 'removeMember', { poolId, userId: USER_ID });
+  const { poolId, inviteCode } = await invokeAsUser(OTHER_USER_ID, 'createPool', {
+    name: 'Family',
+  });
+  await invokeAsUser(USER_ID, 'joinPool', { code: inviteCode });
+  await invokeAsUser(OTHER_USER_ID, 'removeMember', { poolId, userId: USER_ID });
   const report = { kind: 'DISPLAY_NAME', targetId: USER_ID, text: 'Fan 1234' };
-  await callAs(OTHER_USER_ID, 'submitAbuseReport', report);
+  await invokeAsUser(OTHER_USER_ID, 'submitAbuseReport', report);
 }
 
 /** The collections in which a path or a field holds the user's id or address, or a hash of one. */
@@ -60,7 +64,7 @@ async function findCollectionsWithUser() {
 }
 
 async function deleteAccount() {
-  await callAs(USER_ID, 'deleteMyData');
+  await invokeAsUser(USER_ID, 'deleteMyData');
   await taskQueue.runAllTasks(functions);
 }
 
@@ -70,6 +74,7 @@ beforeEach(async () => {
   functions = {
     ...accountBackend.functions,
     ...createPoolFunctions({ taskQueue }),
+    ...createModerationFunctions(),
     ...createNotificationBackend().functions,
     ...createPremiumBackend().functions,
     ...createAssistantFunctions(buildAssistantServices(new CannedAssistantModel())),
@@ -77,7 +82,7 @@ beforeEach(async () => {
   await seedFeedStatus();
   await seedPool({ memberIds: [OTHER_USER_ID] });
   await getAuth().createUser({ uid: USER_ID, email: EMAIL, emailVerified: true });
-  await callAs(USER_ID, 'ensureProfile', { language: 'en' });
+  await invokeAsUser(USER_ID, 'ensureProfile', { language: 'en' });
 });
 
 afterEach(() => jest.restoreAllMocks());
@@ -112,7 +117,7 @@ it('leaves no document that holds the id or address of the user', async () => {
 });
 
 it('deletes the Auth user before it answers', async () => {
-  await callAs(USER_ID, 'deleteMyData');
+  await invokeAsUser(USER_ID, 'deleteMyData');
 
   await expect(getAuth().getUser(USER_ID)).rejects.toMatchObject({ code: 'auth/user-not-found' });
 });
@@ -120,7 +125,7 @@ it('deletes the Auth user before it answers', async () => {
 it('keeps the documents of other users', async () => {
   await seedFollow(OTHER_USER_ID);
   await seedPredictions([{ userId: OTHER_USER_ID }]);
-  await callAs(USER_ID, 'joinPool', { code: 'K7PX2M' });
+  await invokeAsUser(USER_ID, 'joinPool', { code: 'K7PX2M' });
 
   await deleteAccount();
 
@@ -136,8 +141,8 @@ it('keeps the documents of other users', async () => {
 });
 
 it('passes an owned pool to the remaining member', async () => {
-  const { poolId, inviteCode } = await callAs(USER_ID, 'createPool', { name: 'The Office' });
-  await callAs(OTHER_USER_ID, 'joinPool', { code: inviteCode });
+  const { poolId, inviteCode } = await invokeAsUser(USER_ID, 'createPool', { name: 'The Office' });
+  await invokeAsUser(OTHER_USER_ID, 'joinPool', { code: inviteCode });
 
   await deleteAccount();
 
@@ -150,7 +155,7 @@ it('passes an owned pool to the remaining member', async () => {
 it.each(WRITING_CALLS)('rejects %s for the unexpired token', async (functionName, request) => {
   await deleteAccount();
 
-  const call = callAs(USER_ID, functionName, request);
+  const call = invokeAsUser(USER_ID, functionName, request);
 
   await expect(call).rejects.toMatchObject({ details: { code: 'UNAUTHENTICATED' } });
   expect(await findCollectionsWithUser()).toEqual([]);
@@ -159,7 +164,7 @@ it.each(WRITING_CALLS)('rejects %s for the unexpired token', async (functionName
 describe('under faults', () => {
   it('completes on the retry of a task that failed partway', async () => {
     await useEveryFeature();
-    await callAs(USER_ID, 'deleteMyData');
+    await invokeAsUser(USER_ID, 'deleteMyData');
     const { delete: deleteInBatch } = WriteBatch.prototype;
     jest.spyOn(WriteBatch.prototype, 'delete').mockImplementation(function (reference, ...rest) {
       if (reference.parent.id === 'predictions') throw new Error('Firestore is unavailable');
@@ -175,7 +180,7 @@ describe('under faults', () => {
 
   it('completes in the task when the callable fails after enqueueing it', async () => {
     jest.spyOn(getAuth(), 'deleteUser').mockRejectedValueOnce(new Error('Auth is unavailable'));
-    await expect(callAs(USER_ID, 'deleteMyData')).rejects.toThrow('Auth is unavailable');
+    await expect(invokeAsUser(USER_ID, 'deleteMyData')).rejects.toThrow('Auth is unavailable');
 
     await taskQueue.runAllTasks(functions);
 
@@ -186,7 +191,7 @@ describe('under faults', () => {
   it('deletes nothing when the task cannot be enqueued', async () => {
     jest.spyOn(taskQueue, 'enqueue').mockRejectedValue(new Error('The queue is unavailable'));
 
-    await expect(callAs(USER_ID, 'deleteMyData')).rejects.toThrow('The queue is unavailable');
+    await expect(invokeAsUser(USER_ID, 'deleteMyData')).rejects.toThrow('The queue is unavailable');
 
     expect(await findCollectionsWithUser()).toEqual(['memberships', 'users']);
   });

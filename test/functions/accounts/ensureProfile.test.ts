@@ -2,8 +2,7 @@ import { getAuth } from 'firebase-admin/auth';
 
 import { createAccountBackend } from '../../support/accountBackend';
 import { invokeCallable } from '../../support/invokeCallable';
-import { listDocumentIds, readAllDocuments } from '../../support/poolDocuments';
-import { readFields, seedUser } from '../../support/seed';
+import { listDocumentIds, readAllDocuments, readFields, seedUser } from '../../support/seed';
 
 const { functions } = createAccountBackend();
 

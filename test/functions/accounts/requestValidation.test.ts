@@ -1,6 +1,6 @@
 import { createAccountBackend } from '../../support/accountBackend';
 import { invokeCallable } from '../../support/invokeCallable';
-import { readAllDocuments } from '../../support/poolDocuments';
+import { readAllDocuments } from '../../support/seed';
 
 const SECRET = 'a'.repeat(64);
 const OVERSIZED_TEXT = 'a'.repeat(100_000);

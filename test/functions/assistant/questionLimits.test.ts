@@ -4,8 +4,13 @@ import { getUtcDate, seedQuestionCount } from '../../support/assistantDocuments'
 import { buildAskRequest, buildAssistantServices } from '../../support/assistantRequests';
 import { CannedAssistantModel } from '../../support/CannedAssistantModel';
 import { invokeCallable } from '../../support/invokeCallable';
-import { deleteDocument, listDocumentIds } from '../../support/poolDocuments';
-import { readFields, seedDocument, seedUser } from '../../support/seed';
+import {
+  deleteDocument,
+  listDocumentIds,
+  readFields,
+  seedDocument,
+  seedUser,
+} from '../../support/seed';
 
 jest.mock('firebase-functions/logger');
 

@@ -1,12 +1,11 @@
 import { getFirestore } from 'firebase-admin/firestore';
 
 import { DAY_MS } from '../../../domain/time';
-import { createPoolFunctions } from '../../../functions/src/pools/createPoolFunctions';
-import { FakeTaskQueue } from '../../support/FakeTaskQueue';
+import { createModerationFunctions } from '../../../functions/src/moderation/createModerationFunctions';
 import { invokeCallable } from '../../support/invokeCallable';
-import { seedUser } from '../../support/seed';
+import { readAllDocuments, seedUser } from '../../support/seed';
 
-const functions = createPoolFunctions({ taskQueue: new FakeTaskQueue() });
+const functions = createModerationFunctions();
 
 const nameReport = { kind: 'DISPLAY_NAME', targetId: 'user-2', text: 'Reported name' };
 const answerReport = { kind: 'AI_ANSWER', targetId: 'message-1', text: 'Reported answer' };
@@ -66,4 +65,23 @@ it.each([
   await expect(submitReport(answerReport, caller)).rejects.toMatchObject({
     details: { code: 'RATE_LIMITED' },
   });
+});
+
+it('rejects the token of a deleted user without a write', async () => {
+  const request = submitReport(answerReport, { userId: 'deleted-user' });
+
+  await expect(request).rejects.toMatchObject({ details: { code: 'UNAUTHENTICATED' } });
+  expect(Object.keys(await readAllDocuments())).toEqual(['users/user-1']);
+});
+
+it.each([
+  ['a missing text', { kind: 'AI_ANSWER', targetId: 'message-1' }],
+  ['a mistyped targetId', { ...answerReport, targetId: 2 }],
+  ['an unknown kind', { ...answerReport, kind: 'MATCH' }],
+  ['an oversized text', { ...answerReport, text: 'x'.repeat(10_001) }],
+])('rejects %s without a write', async (_description, report) => {
+  const request = submitReport(report, { userId: 'user-1' });
+
+  await expect(request).rejects.toMatchObject({ details: { code: 'INVALID_REQUEST' } });
+  expect(Object.keys(await readAllDocuments())).toEqual(['users/user-1']);
 });

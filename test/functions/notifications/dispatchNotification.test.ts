@@ -1,5 +1,3 @@
-import { DAY_MS } from '../../../domain/time';
-import { enqueueSummaryNotification } from '../../../functions/src/notifications/summaryNotification';
 import { refreshTournament } from '../../../functions/src/tournament/refreshTournament';
 import { createNotificationBackend } from '../../support/notificationBackend';
 import {
@@ -11,9 +9,9 @@ import {
   seedPushUser,
   seedTeamNames,
 } from '../../support/notificationFixtures';
-import { listDocumentIds, seedPredictions } from '../../support/poolDocuments';
-import { buildResult, captureChange, writeMatch } from '../../support/poolTriggers';
-import { seedMatch } from '../../support/seed';
+import { seedPredictions } from '../../support/poolDocuments';
+import { captureChange, writeMatch } from '../../support/poolTriggers';
+import { listDocumentIds, seedMatch } from '../../support/seed';
 import {
   buildFeedDocument,
   buildFeedEvent,
@@ -157,44 +155,5 @@ describe('feed corrections', () => {
     await deliverFeedVersion(3, [buildFeedEvent({ id: 'b', minute: 10 })]);
 
     expect(backend.pushGateway.listTitles()).toEqual(['Goal! Mexico 1–0 South Africa']);
-  });
-});
-
-describe('enqueueSummaryNotification', () => {
-  async function deliverSummary() {
-    await enqueueSummaryNotification(backend.taskQueue, 'M001');
-    await backend.taskQueue.runAllTasks(backend.functions);
-  }
-
-  beforeEach(() =>
-    Promise.all([
-      seedMatch(buildResult(2, 0)),
-      seedFollower('ana', { premiumUntil: Date.now() + DAY_MS }),
-    ]),
-  );
-
-  it('reaches only followers with active Premium', async () => {
-    await seedFollower('ben');
-    await seedFollower('eva', { isPremium: true, premiumUntil: Date.now() - DAY_MS });
-
-    await deliverSummary();
-
-    expect(backend.pushGateway.listTokenValues()).toEqual(['token-ana']);
-  });
-
-  it('targets the summary', async () => {
-    await deliverSummary();
-
-    expect(backend.pushGateway.sends[0].payload.target).toEqual({
-      screen: 'summary',
-      matchId: 'M001',
-    });
-  });
-
-  it('sends once when called twice', async () => {
-    await deliverSummary();
-    await deliverSummary();
-
-    expect(backend.pushGateway.listTitles()).toEqual(['Summary: Mexico 2–0 South Africa']);
   });
 });

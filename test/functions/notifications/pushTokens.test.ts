@@ -1,8 +1,7 @@
 import { invokeCallable } from '../../support/invokeCallable';
 import { createNotificationBackend } from '../../support/notificationBackend';
 import { seedPushUser } from '../../support/notificationFixtures';
-import { readAllDocuments } from '../../support/poolDocuments';
-import { readFields, seedUser } from '../../support/seed';
+import { readAllDocuments, readFields, seedUser } from '../../support/seed';
 
 const { functions } = createNotificationBackend();
 const TOKEN = { platform: 'ios', value: 'token-ana' };

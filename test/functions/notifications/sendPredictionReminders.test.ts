@@ -4,8 +4,14 @@ import { DAY_MS, HOUR_MS } from '../../../domain/time';
 import { invokeCallable } from '../../support/invokeCallable';
 import { createNotificationBackend } from '../../support/notificationBackend';
 import { buildTypeSwitches, seedTeamNames } from '../../support/notificationFixtures';
-import { deleteDocument, listDocumentIds, seedPrediction } from '../../support/poolDocuments';
-import { readFields, seedMatch, seedUser } from '../../support/seed';
+import { seedPrediction } from '../../support/poolDocuments';
+import {
+  deleteDocument,
+  listDocumentIds,
+  readFields,
+  seedMatch,
+  seedUser,
+} from '../../support/seed';
 
 const TOKEN = { platform: 'android', value: 'token-ana' };
 

@@ -7,17 +7,16 @@ import {
 import { createPoolFunctions } from '../../../functions/src/pools/createPoolFunctions';
 import { buildUser } from '../../support/builders';
 import { FakeTaskQueue } from '../../support/FakeTaskQueue';
+import { seedMembers, seedPool, seedPredictions } from '../../support/poolDocuments';
+import { captureChange } from '../../support/poolTriggers';
+import { retryClosedTransaction } from '../../support/retryClosedTransaction';
 import {
   deleteDocument,
   listDocumentIds,
   readAllDocuments,
-  seedMembers,
-  seedPool,
-  seedPredictions,
-} from '../../support/poolDocuments';
-import { captureChange } from '../../support/poolTriggers';
-import { retryClosedTransaction } from '../../support/retryClosedTransaction';
-import { readFields, seedDocument } from '../../support/seed';
+  readFields,
+  seedDocument,
+} from '../../support/seed';
 
 const functions = createPoolFunctions({ taskQueue: new FakeTaskQueue() });
 

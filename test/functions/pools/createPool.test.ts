@@ -3,8 +3,8 @@ import crypto from 'node:crypto';
 import { createPoolFunctions } from '../../../functions/src/pools/createPoolFunctions';
 import { FakeTaskQueue } from '../../support/FakeTaskQueue';
 import { invokeCallable } from '../../support/invokeCallable';
-import { buildPoolIds, listDocumentIds, seedPrediction } from '../../support/poolDocuments';
-import { readFields, seedDocument, seedMatch, seedUser } from '../../support/seed';
+import { buildPoolIds, seedPrediction } from '../../support/poolDocuments';
+import { listDocumentIds, readFields, seedDocument, seedMatch, seedUser } from '../../support/seed';
 
 const functions = createPoolFunctions({ taskQueue: new FakeTaskQueue() });
 

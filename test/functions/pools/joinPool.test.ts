@@ -4,15 +4,14 @@ import { MINUTE_MS } from '../../../domain/time';
 import { createPoolFunctions } from '../../../functions/src/pools/createPoolFunctions';
 import { FakeTaskQueue } from '../../support/FakeTaskQueue';
 import { invokeCallable } from '../../support/invokeCallable';
+import { buildPoolIds, buildUserIds, seedPool, seedPrediction } from '../../support/poolDocuments';
 import {
-  buildPoolIds,
-  buildUserIds,
   listDocumentIds,
   readAllDocuments,
-  seedPool,
-  seedPrediction,
-} from '../../support/poolDocuments';
-import { readFields, seedMatch, seedUser } from '../../support/seed';
+  readFields,
+  seedMatch,
+  seedUser,
+} from '../../support/seed';
 
 const functions = createPoolFunctions({ taskQueue: new FakeTaskQueue() });
 

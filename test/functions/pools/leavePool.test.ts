@@ -1,14 +1,9 @@
 import { createPoolFunctions } from '../../../functions/src/pools/createPoolFunctions';
 import { FakeTaskQueue } from '../../support/FakeTaskQueue';
 import { invokeCallable } from '../../support/invokeCallable';
-import {
-  listDocumentIds,
-  readAllDocuments,
-  seedPool,
-  seedPredictions,
-} from '../../support/poolDocuments';
+import { seedPool, seedPredictions } from '../../support/poolDocuments';
 import { retryClosedTransaction } from '../../support/retryClosedTransaction';
-import { readFields } from '../../support/seed';
+import { listDocumentIds, readAllDocuments, readFields } from '../../support/seed';
 
 const functions = createPoolFunctions({ taskQueue: new FakeTaskQueue() });
 

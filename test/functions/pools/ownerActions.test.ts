@@ -1,14 +1,8 @@
 import { createPoolFunctions } from '../../../functions/src/pools/createPoolFunctions';
 import { FakeTaskQueue } from '../../support/FakeTaskQueue';
 import { invokeCallable } from '../../support/invokeCallable';
-import {
-  deleteDocument,
-  listDocumentIds,
-  readAllDocuments,
-  seedPool,
-  seedPredictions,
-} from '../../support/poolDocuments';
-import { readFields } from '../../support/seed';
+import { seedPool, seedPredictions } from '../../support/poolDocuments';
+import { deleteDocument, listDocumentIds, readAllDocuments, readFields } from '../../support/seed';
 
 const functions = createPoolFunctions({ taskQueue: new FakeTaskQueue() });
 

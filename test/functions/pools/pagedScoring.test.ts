@@ -7,15 +7,13 @@ import { FakeTaskQueue } from '../../support/FakeTaskQueue';
 import { invokeCallable } from '../../support/invokeCallable';
 import {
   buildUserIds,
-  deleteDocument,
-  readAllDocuments,
   seedMembers,
   seedPool,
   seedPrediction,
   seedPredictions,
 } from '../../support/poolDocuments';
 import { buildResult, writeMatch } from '../../support/poolTriggers';
-import { readFields } from '../../support/seed';
+import { deleteDocument, readAllDocuments, readFields } from '../../support/seed';
 
 let taskQueue;
 let functions;

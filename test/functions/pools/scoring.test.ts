@@ -3,14 +3,13 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { createPoolFunctions } from '../../../functions/src/pools/createPoolFunctions';
 import { FakeTaskQueue } from '../../support/FakeTaskQueue';
 import {
-  listDocumentIds,
   seedMembers,
   seedPool,
   seedPrediction,
   seedPredictions,
 } from '../../support/poolDocuments';
 import { buildResult, writeMatch } from '../../support/poolTriggers';
-import { readFields } from '../../support/seed';
+import { listDocumentIds, readFields } from '../../support/seed';
 
 const taskQueue = new FakeTaskQueue();
 const { onMatchFinished } = createPoolFunctions({ taskQueue });

@@ -3,14 +3,13 @@ import * as logger from 'firebase-functions/logger';
 
 import { DomainError } from '../../../domain/errors';
 import { DAY_MS } from '../../../domain/time';
-import { deleteDocument, listDocumentIds } from '../../support/poolDocuments';
 import {
   ACTIVE_UNTIL,
   buildStoreSubscription,
   createPremiumBackend,
   readPremiumFields,
 } from '../../support/premiumBackend';
-import { seedUser } from '../../support/seed';
+import { deleteDocument, listDocumentIds, seedUser } from '../../support/seed';
 
 let functions, fetchSubscription, verifyPurchase;
 

@@ -2,14 +2,13 @@ import * as logger from 'firebase-functions/logger';
 
 import { DomainError } from '../../../domain/errors';
 import { DAY_MS } from '../../../domain/time';
-import { listDocumentIds, readAllDocuments } from '../../support/poolDocuments';
 import {
   ACTIVE_UNTIL,
   buildStoreSubscription,
   createPremiumBackend,
   readPremiumFields,
 } from '../../support/premiumBackend';
-import { seedUser } from '../../support/seed';
+import { listDocumentIds, readAllDocuments, seedUser } from '../../support/seed';
 
 const FREE_FIELDS = { isPremium: false, premiumUntil: null };
 

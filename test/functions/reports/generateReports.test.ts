@@ -5,9 +5,8 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../domain/time';
 import { createReportFunctions } from '../../../functions/src/reports/createReportFunctions';
 import { CannedAssistantModel } from '../../support/CannedAssistantModel';
 import { FakeTaskQueue } from '../../support/FakeTaskQueue';
-import { listDocumentIds } from '../../support/poolDocuments';
 import { buildFinishedMatch, seedGroupTeams } from '../../support/reportDocuments';
-import { readFields, seedMatch } from '../../support/seed';
+import { listDocumentIds, readFields, seedMatch } from '../../support/seed';
 
 jest.mock('firebase-functions/logger');
 

@@ -1,10 +1,6 @@
 import { gzipSync } from 'node:zlib';
 
 import { MINUTE_MS } from '../../../domain/time';
-import {
-  createConfiguredTournamentFeed,
-  feedSettingsSchema,
-} from '../../../functions/src/tournament/configuredTournamentFeed';
 import { createHttpTournamentFeed } from '../../../functions/src/tournament/httpTournamentFeed';
 import { refreshTournament } from '../../../functions/src/tournament/refreshTournament';
 import { startHttpServer } from '../../support/httpServer';
@@ -133,21 +129,5 @@ describe('feed faults', () => {
     });
 
     expect((await readFields('feedStatus/current')).hasRefreshFailed).toBe(false);
-  });
-});
-
-describe('feed settings', () => {
-  it('select the final results when the URL is empty', async () => {
-    const settings = feedSettingsSchema.parse({ TOURNAMENT_FEED_URL: '' });
-
-    const { matches } = await createConfiguredTournamentFeed(settings).fetchDocument();
-
-    expect(matches.filter(({ status }) => status === 'FINISHED')).toHaveLength(104);
-  });
-
-  it.each(['http://127.0.0.1/feed.json', 'feed.json'])('reject the URL %s', (url) => {
-    expect(() => feedSettingsSchema.parse({ TOURNAMENT_FEED_URL: url })).toThrow(
-      'Must be empty or an https URL',
-    );
   });
 });

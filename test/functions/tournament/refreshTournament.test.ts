@@ -16,12 +16,12 @@ const NOW = KICKOFF + 30 * MINUTE_MS;
 const NO_GOAL = buildLiveFields([]);
 const ONE_GOAL = buildLiveFields([buildFeedEvent()]);
 
-function refreshWith(document, now = NOW) {
+function refreshFromDocument(document, now = NOW) {
   return refreshTournament(createStaticFeed(document), now);
 }
 
 function refreshVersion(version, matchFields, now) {
-  return refreshWith(buildFeedDocument(matchFields, { version }), now);
+  return refreshFromDocument(buildFeedDocument(matchFields, { version }), now);
 }
 
 async function listIds(query) {
@@ -131,7 +131,7 @@ describe('refreshTournament', () => {
     await refreshVersion(1, NO_GOAL);
     const document = buildFeedDocument(NO_GOAL, { version: 2 });
 
-    const refresh = refreshWith({ ...document, matches: document.matches.slice(1) });
+    const refresh = refreshFromDocument({ ...document, matches: document.matches.slice(1) });
 
     await expect(refresh).rejects.toThrow('matches: M001 is missing');
   });
@@ -197,7 +197,7 @@ describe('feedStatus', () => {
   it('takes the id of another dataset whatever its version', async () => {
     await refreshVersion(5, ONE_GOAL);
 
-    await refreshWith(buildFeedDocument({}, { datasetId: 'other', version: 1 }));
+    await refreshFromDocument(buildFeedDocument({}, { datasetId: 'other', version: 1 }));
 
     expect((await readFields('feedStatus/current')).datasetId).toBe('other');
   });
@@ -206,7 +206,7 @@ describe('feedStatus', () => {
     await refreshVersion(1, {});
     const document = buildFeedDocument({}, { version: 2 });
 
-    await refreshWith({ ...document, players: document.players.slice(1) });
+    await refreshFromDocument({ ...document, players: document.players.slice(1) });
 
     expect((await readFields('feedStatus/current')).datasetId).toMatch(/^test\.\d+$/);
   });

@@ -9,7 +9,7 @@ import {
   KICKOFF,
 } from '../../support/tournamentFeed';
 
-function refreshWith(document) {
+function refreshFromDocument(document) {
   return refreshTournament(createStaticFeed(document), KICKOFF);
 }
 
@@ -24,7 +24,7 @@ async function listResultSizes(querySpy) {
   return snapshots.map(({ size }) => size);
 }
 
-beforeEach(() => refreshWith(buildFeedDocument()));
+beforeEach(() => refreshFromDocument(buildFeedDocument()));
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -36,6 +36,13 @@ describe('tournament cache', () => {
     await cache.getSnapshot();
 
     expect(await listResultSizes(querySpy)).toEqual([0, 0, 0, 0]);
+  });
+
+  it('returns the same snapshot object while nothing has changed', async () => {
+    const cache = createTournamentCache();
+    const firstSnapshot = await cache.getSnapshot();
+
+    expect(await cache.getSnapshot()).toBe(firstSnapshot);
   });
 
   it('shares the first read among concurrent calls', async () => {
@@ -51,7 +58,7 @@ describe('tournament cache', () => {
   it('returns the standings of a later refresh in rank order', async () => {
     const cache = await createWarmCache();
     const awayWin = buildFinishedFields({ score: { regulation: { home: 0, away: 1 } } });
-    await refreshWith(buildFeedDocument(awayWin, { version: 2 }));
+    await refreshFromDocument(buildFeedDocument(awayWin, { version: 2 }));
 
     const { standings } = await cache.getSnapshot();
 
@@ -60,7 +67,9 @@ describe('tournament cache', () => {
 
   it('keeps matches in kickoff order after a postponement', async () => {
     const cache = await createWarmCache();
-    await refreshWith(buildFeedDocument({ kickoffUtc: '2026-07-01T19:00:00Z' }, { version: 2 }));
+    await refreshFromDocument(
+      buildFeedDocument({ kickoffUtc: '2026-07-01T19:00:00Z' }, { version: 2 }),
+    );
 
     const { matches } = await cache.getSnapshot();
 
@@ -69,7 +78,7 @@ describe('tournament cache', () => {
 
   it('discards its documents when the dataset id changes', async () => {
     const cache = await createWarmCache();
-    await refreshWith(buildFeedDocument({}, { datasetId: 'other', players: [] }));
+    await refreshFromDocument(buildFeedDocument({}, { datasetId: 'other', players: [] }));
 
     expect((await cache.getSnapshot()).players).toEqual([]);
   });
