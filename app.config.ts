@@ -43,6 +43,8 @@ const config: ExpoConfig = {
   plugins: [
     'expo-apple-authentication',
     ['expo-localization', { supportedLocales: ['en', 'pt', 'es'] }],
+    // The bar's buttons follow the app's theme only while Android adds no scrim of its own.
+    ['expo-navigation-bar', { enforceContrast: false }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: '#f59e0b' }],
     ['expo-secure-store', { faceIDPermission: false }],
     [

@@ -3,7 +3,7 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescriptEslint from 'typescript-eslint';
 
-const APP_LAYERS = ['app', 'components', 'hooks', 'store', 'lib', 'constants'];
+const APP_LAYERS = ['app', 'components', 'hooks', 'store', 'lib'];
 const TOOLING_DIRECTORIES = ['dev', 'test', 'bench', 'scripts'];
 
 const FIREBASE_CLIENT_IMPORT = {
@@ -16,7 +16,7 @@ const SERVER_IMPORT = {
 };
 const UI_IMPORT = {
   regex: '^(react|expo|@expo|@react-)',
-  message: 'domain and functions must not depend on React Native or Expo.',
+  message: 'Code that the server runs must not depend on React Native or Expo.',
 };
 const BARREL_IMPORT = {
   regex: '^(date-fns|date-fns/locale|@expo/vector-icons)$',
@@ -97,15 +97,23 @@ export default defineConfig(
       'react-hooks/rules-of-hooks': 'error',
     },
   },
-  { files: ['index.ts', `{${APP_LAYERS.join(',')},domain,dev/app}/**`], rules: hermesRules },
+  {
+    files: ['index.ts', `{${APP_LAYERS.join(',')},constants,domain,dev/app}/**`],
+    rules: hermesRules,
+  },
   restrictImports(['index.ts', 'app/**'], ['functions'], APP_PACKAGE_PATTERNS),
   restrictImports(['components/**', 'hooks/**'], ['functions', 'app'], APP_PACKAGE_PATTERNS),
   restrictImports(['store/**'], ['functions', 'app', 'components', 'hooks'], APP_PACKAGE_PATTERNS),
-  restrictImports(['lib/**', 'constants/**'], LAYERS_ABOVE_LIB, APP_PACKAGE_PATTERNS),
+  restrictImports(
+    ['constants/**'],
+    ['functions', ...APP_LAYERS],
+    [...APP_PACKAGE_PATTERNS, { ...UI_IMPORT, allowTypeImports: true }],
+  ),
+  restrictImports(['lib/**'], LAYERS_ABOVE_LIB, APP_PACKAGE_PATTERNS),
   restrictImports(['lib/api/**'], LAYERS_ABOVE_LIB, [SERVER_IMPORT, BARREL_IMPORT]),
   restrictImports(
     ['domain/**'],
-    ['functions', ...APP_LAYERS],
+    ['functions', 'constants', ...APP_LAYERS],
     [...APP_PACKAGE_PATTERNS, UI_IMPORT],
   ),
   restrictImports(['functions/src/**'], APP_LAYERS, [FIREBASE_CLIENT_IMPORT, UI_IMPORT]),
