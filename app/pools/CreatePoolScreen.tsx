@@ -3,16 +3,12 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
 import { DiscardChangesGuard } from '../../components/DiscardChangesGuard';
 import { ErrorBanner } from '../../components/ErrorBanner';
-import { Header } from '../../components/Header';
 import { Icon } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
-import { Screen } from '../../components/Screen';
-import { ScrollContent } from '../../components/ScrollContent';
 import { SectionHeader } from '../../components/SectionHeader';
 import { MAX_POOL_MEMBER_COUNT } from '../../domain/pools/pool';
 import { createPoolRequestSchema, type CreatePoolRequest } from '../../domain/pools/requests';
@@ -24,10 +20,9 @@ import { playSuccessHaptic } from '../../lib/device/haptics';
 import { selectUserId } from '../../store/session';
 import type { StackScreenProps } from '../navigation/routes';
 import { PoolNameField } from './forms/PoolNameField';
-import { PredictOnceCard } from './forms/PredictOnceCard';
+import { PoolFormScreen } from './forms/PoolFormScreen';
 import { useIsConnected } from './hooks/useIsConnected';
 import { GuestScreen } from './states/GuestState';
-import { PoolOfflineBanner } from './states/PoolConnectionBanner';
 
 export function CreatePoolScreen({ navigation }: StackScreenProps<'CreatePool'>): ReactElement {
   const { t } = useTranslation();
@@ -52,34 +47,25 @@ export function CreatePoolScreen({ navigation }: StackScreenProps<'CreatePool'>)
 
   if (userId === null) return <GuestScreen title={t('pools.create.title')} />;
   return (
-    <Screen
-      header={<Header title={t('pools.create.title')} />}
-      footer={
-        <Button
-          label={t('pools.create.submit')}
-          accent="pools"
-          isBusy={isBusy}
-          isDisabled={!isConnected}
-          onPress={submitForm}
-        />
-      }
+    <PoolFormScreen
+      title={t('pools.create.title')}
+      submitLabel={t('pools.create.submit')}
+      isBusy={isBusy}
+      isConnected={isConnected}
+      onSubmit={submitForm}
     >
-      <ScrollContent>
-        {!isConnected && <PoolOfflineBanner />}
-        <PoolNameField control={control} autoFocus onSubmit={submitForm} />
-        <ErrorBanner errorCode={errorCode} />
-        <SectionHeader title={t('pools.create.visibility')} />
-        <ListCard>
-          <ListRow
-            leading={<IconTile icon="lock-closed" accent="pools" />}
-            title={t('pools.create.private')}
-            subtitle={t('pools.create.privateDescription', { max: MAX_POOL_MEMBER_COUNT })}
-            trailing={<Icon name="checkmark-circle" size={22} color="pools" />}
-          />
-        </ListCard>
-        <PredictOnceCard />
-      </ScrollContent>
+      <PoolNameField control={control} autoFocus onSubmit={submitForm} />
+      <ErrorBanner errorCode={errorCode} />
+      <SectionHeader title={t('pools.create.visibility')} />
+      <ListCard>
+        <ListRow
+          leading={<IconTile icon="lock-closed" accent="pools" />}
+          title={t('pools.create.private')}
+          subtitle={t('pools.create.privateDescription', { max: MAX_POOL_MEMBER_COUNT })}
+          trailing={<Icon name="checkmark-circle" size={22} color="pools" />}
+        />
+      </ListCard>
       <DiscardChangesGuard hasChanges={formState.isDirty} />
-    </Screen>
+    </PoolFormScreen>
   );
 }

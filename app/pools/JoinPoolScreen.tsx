@@ -2,12 +2,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { Header } from '../../components/Header';
-import { Screen } from '../../components/Screen';
-import { ScrollContent } from '../../components/ScrollContent';
 import { DomainError } from '../../domain/errors';
 import { parseInviteCode } from '../../domain/pools/inviteCode';
 import { joinPoolRequestSchema } from '../../domain/pools/requests';
@@ -20,9 +17,8 @@ import { playSuccessHaptic } from '../../lib/device/haptics';
 import { selectUserId, setPendingAction } from '../../store/session';
 import type { StackScreenProps } from '../navigation/routes';
 import { InviteCodeField } from './forms/InviteCodeField';
-import { PredictOnceCard } from './forms/PredictOnceCard';
+import { PoolFormScreen } from './forms/PoolFormScreen';
 import { useIsConnected } from './hooks/useIsConnected';
-import { PoolOfflineBanner } from './states/PoolConnectionBanner';
 
 export function JoinPoolScreen({ navigation, route }: StackScreenProps<'JoinPool'>): ReactElement {
   const { t } = useTranslation();
@@ -61,36 +57,30 @@ export function JoinPoolScreen({ navigation, route }: StackScreenProps<'JoinPool
   });
 
   return (
-    <Screen
-      header={<Header title={t('pools.join.title')} />}
-      footer={
-        <Button
-          label={t(isGuest ? 'pools.join.signIn' : 'pools.join.submit')}
-          accent="pools"
-          isBusy={isBusy}
-          isDisabled={!isConnected}
-          onPress={submitForm}
-        />
-      }
+    <PoolFormScreen
+      title={t('pools.join.title')}
+      submitLabel={t(isGuest ? 'pools.join.signIn' : 'pools.join.submit')}
+      isBusy={isBusy}
+      isConnected={isConnected}
+      onSubmit={submitForm}
     >
-      <ScrollContent>
-        {!isConnected && <PoolOfflineBanner />}
-        {linkedCode !== null && (
+      {linkedCode !== null && (
+        // Without the wrapper, EmptyState grows and pushes the field to the bottom.
+        <View>
           <EmptyState
             illustration="trophy"
             title={t('pools.join.invitedTitle')}
             message={t('pools.join.invitedMessage')}
           />
-        )}
-        <InviteCodeField
-          control={control}
-          autoFocus={linkedCode === null}
-          errorMessage={errorCode === null ? undefined : t(`errors.${errorCode}`)}
-          onChange={clearError}
-          onSubmit={submitForm}
-        />
-        <PredictOnceCard />
-      </ScrollContent>
-    </Screen>
+        </View>
+      )}
+      <InviteCodeField
+        control={control}
+        autoFocus={linkedCode === null}
+        errorMessage={errorCode === null ? undefined : t(`errors.${errorCode}`)}
+        onChange={clearError}
+        onSubmit={submitForm}
+      />
+    </PoolFormScreen>
   );
 }

@@ -128,7 +128,7 @@ function PoolDetail({ leaderboard, subscription, isNew }: PoolDetailProps): Reac
         <LeaderboardImageSheet
           poolName={pool.name}
           entries={entries}
-          isProvisional={isLive && view === 'provisional'}
+          liveMatches={view === 'provisional' ? liveMatches : []}
           onClose={() => setIsImageSheetOpen(false)}
         />
       )}

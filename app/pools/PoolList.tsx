@@ -60,33 +60,32 @@ function PoolRow({ poolId }: { poolId: string }): ReactElement | null {
   }
 
   const { pool, currentEntries, ownEntry } = leaderboard;
-  const memberCount = t('pools.memberCount', { count: currentEntries.length });
-  const points = t('pools.points', { count: ownEntry.points });
-  const rank = formatOrdinal(ownEntry.rank);
+  const memberCountText = t('pools.memberCount', { count: currentEntries.length });
+  const pointsText = t('pools.points', { count: ownEntry.points });
+  const rankText = formatOrdinal(ownEntry.rank);
   return (
     <ListRow
       leading={!isNarrow && <IconTile icon="people" accent="pools" />}
       title={pool.name}
-      subtitle={`${memberCount} · ${points}`}
+      subtitle={`${memberCountText} · ${pointsText}`}
       trailing={
         <View style={styles.rank}>
           <RankChangeBadge rankChange={ownEntry.rankChange} />
-          <AppText variant="cardTitle">{rank}</AppText>
+          <AppText variant="cardTitle">{rankText}</AppText>
         </View>
       }
-      accessibilityLabel={[pool.name, rank, memberCount, points].join(', ')}
+      accessibilityLabel={[pool.name, rankText, memberCountText, pointsText].join(', ')}
       onPress={() => navigation.navigate('PoolDetail', { poolId })}
     />
   );
 }
 
-function PoolRows({
-  firstPoolId,
-  poolIds,
-}: {
+interface PoolRowsProps {
   firstPoolId: string;
   poolIds: string[];
-}): ReactElement {
+}
+
+function PoolRows({ firstPoolId, poolIds }: PoolRowsProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useAppSelector(selectIsOnline);
   const [isExpanded, setIsExpanded] = useState(false);

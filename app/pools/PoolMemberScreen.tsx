@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AbuseReportSheet } from '../../components/AbuseReportSheet';
+import { AppText } from '../../components/AppText';
 import { Header } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
 import { NotFoundScreen } from '../../components/NotFoundScreen';
@@ -12,6 +13,7 @@ import { selectIsOnline } from '../../store/device';
 import { selectUserId } from '../../store/session';
 import type { StackParamList, StackScreenProps } from '../navigation/routes';
 import { useMembership } from './hooks/useMembers';
+import { usePoolOptions } from './hooks/usePools';
 import { MemberResults } from './results/MemberResults';
 import { GuestScreen } from './states/GuestState';
 import { PoolConnectionBanner } from './states/PoolConnectionBanner';
@@ -22,6 +24,7 @@ function PoolMember({ poolId, userId }: StackParamList['PoolMember']): ReactElem
   const isOwn = useAppSelector(selectUserId) === userId;
   const isOnline = useAppSelector(selectIsOnline);
   const [isReportSheetOpen, setIsReportSheetOpen] = useState(false);
+  const poolName = usePoolOptions().find(({ value }) => value === poolId)?.label;
   const subscription = useMembership(poolId, userId);
   const { data: membership, errorCode } = subscription;
 
@@ -40,7 +43,11 @@ function PoolMember({ poolId, userId }: StackParamList['PoolMember']): ReactElem
     <Screen
       header={
         <>
-          <Header title={membership.displayName} action={!isOwn && reportButton} />
+          <Header title={membership.displayName} action={!isOwn && reportButton}>
+            <AppText variant="caption" color="textMuted" numberOfLines={1}>
+              {poolName}
+            </AppText>
+          </Header>
           <PoolConnectionBanner subscription={subscription} />
         </>
       }

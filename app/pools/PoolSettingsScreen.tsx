@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Header } from '../../components/Header';
@@ -8,12 +8,16 @@ import { SectionHeader } from '../../components/SectionHeader';
 import type { StackScreenProps } from '../navigation/routes';
 import { InviteCard } from './InviteCard';
 import { MemberManagementList } from './settings/MemberManagementList';
-import { PoolActions } from './settings/PoolActions';
+import { PoolActions, type ExitPool } from './settings/PoolActions';
 import { RenamePoolForm } from './settings/RenamePoolForm';
 import { PoolConnectionBanner } from './states/PoolConnectionBanner';
 import { PoolLoader, type LoadedPool } from './states/PoolLoader';
 
-function PoolSettings({ leaderboard, subscription }: LoadedPool): ReactElement {
+interface PoolSettingsProps extends LoadedPool {
+  exitPool: ExitPool;
+}
+
+function PoolSettings({ leaderboard, subscription, exitPool }: PoolSettingsProps): ReactElement {
   const { t } = useTranslation();
   const { pool, confirmedEntries, ownEntry } = leaderboard;
   const isOwner = pool.ownerId === ownEntry.userId;
@@ -29,17 +33,39 @@ function PoolSettings({ leaderboard, subscription }: LoadedPool): ReactElement {
       <ScrollContent>
         {isOwner ? <RenamePoolForm pool={pool} /> : <SectionHeader title={pool.name} />}
         <InviteCard pool={pool} />
-        <PoolActions pool={pool} isOwner={isOwner} />
-        <MemberManagementList pool={pool} members={confirmedEntries} canRemoveMembers={isOwner} />
+        <PoolActions pool={pool} isOwner={isOwner} exitPool={exitPool} />
+        <MemberManagementList pool={pool} members={confirmedEntries} ownUserId={ownEntry.userId} />
       </ScrollContent>
     </Screen>
   );
 }
 
-export function PoolSettingsScreen({ route }: StackScreenProps<'PoolSettings'>): ReactElement {
+export function PoolSettingsScreen({
+  navigation,
+  route,
+}: StackScreenProps<'PoolSettings'>): ReactElement {
+  const [frozenPool, setFrozenPool] = useState<LoadedPool>();
+
+  // The listeners lose access before the response arrives, which would show "Pool not available".
+  async function exitPool(loadedPool: LoadedPool, sendRequest: () => Promise<void>): Promise<void> {
+    setFrozenPool(loadedPool);
+    try {
+      await sendRequest();
+    } catch (error) {
+      setFrozenPool(undefined);
+      throw error;
+    }
+    navigation.popTo('Main', { screen: 'Pools' });
+  }
+
   return (
-    <PoolLoader poolId={route.params.poolId}>
-      {(loadedPool) => <PoolSettings {...loadedPool} />}
+    <PoolLoader poolId={route.params.poolId} frozenPool={frozenPool}>
+      {(loadedPool) => (
+        <PoolSettings
+          {...loadedPool}
+          exitPool={(sendRequest) => exitPool(loadedPool, sendRequest)}
+        />
+      )}
     </PoolLoader>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Header } from '../../components/Header';
@@ -34,16 +34,25 @@ export function PredictScreen({ navigation, route }: StackScreenProps<'Predict'>
   const { t } = useTranslation();
   const userId = useAppSelector(selectUserId);
   const poolIds = useAppSelector(selectAllPoolIds);
+  // Kept apart from the route's poolId, so that viewing one pool's results never narrows an edit.
+  const [chosenResultsPoolId, setChosenResultsPoolId] = useState<string | null>(null);
   if (userId === null) return <GuestScreen title={t('predictions.title')} />;
 
   const isResultsView = route.params?.view === 'results';
-  const selectedPoolId = poolIds.find((poolId) => poolId === route.params?.poolId) ?? null;
+  const editedPoolId = poolIds.find((poolId) => poolId === route.params?.poolId) ?? null;
   // Points differ between pools, so results always belong to one.
-  const resultsPoolId = selectedPoolId ?? GLOBAL_POOL_ID;
-  const poolPicker = (
+  const resultsPoolId =
+    poolIds.find((poolId) => poolId === chosenResultsPoolId) ?? editedPoolId ?? GLOBAL_POOL_ID;
+  const poolPicker = isResultsView ? (
     <PoolPicker
-      selectedPoolId={isResultsView ? resultsPoolId : selectedPoolId}
-      canSelectAll={!isResultsView}
+      selectedPoolId={resultsPoolId}
+      canSelectAll={false}
+      onSelect={setChosenResultsPoolId}
+    />
+  ) : (
+    <PoolPicker
+      selectedPoolId={editedPoolId}
+      canSelectAll
       onSelect={(poolId) => navigation.setParams({ poolId: poolId ?? undefined })}
     />
   );
@@ -67,7 +76,7 @@ export function PredictScreen({ navigation, route }: StackScreenProps<'Predict'>
       ) : (
         <UpcomingPredictions
           userId={userId}
-          poolId={selectedPoolId}
+          poolId={editedPoolId}
           onShowResults={() => navigation.setParams({ view: 'results' })}
         />
       )}

@@ -10,6 +10,7 @@ import { Logo, Wordmark } from '../../../components/Logo';
 import { Sheet } from '../../../components/Sheet';
 import { RADIUS, SPACING } from '../../../constants/theme';
 import type { LeaderboardEntry } from '../../../domain/pools/provisionalRanking';
+import type { Match } from '../../../domain/tournament/match';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useNow } from '../../../hooks/useClock';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -17,6 +18,7 @@ import { useAppSelector } from '../../../hooks/useStore';
 import { useTheme } from '../../../hooks/useTheme';
 import { shareViewImage } from '../../../lib/device/sharing';
 import { selectUserId } from '../../../store/session';
+import { MatchScoreline } from '../results/MatchScoreline';
 import { LeaderboardHeadings } from './LeaderboardColumns';
 import { LeaderboardRowContent } from './LeaderboardRow';
 
@@ -25,7 +27,8 @@ const MAX_SHARED_RANK = 8;
 interface LeaderboardImageSheetProps {
   poolName: string;
   entries: LeaderboardEntry[];
-  isProvisional: boolean;
+  /** The matches that `entries` counts provisionally. */
+  liveMatches: Match[];
   onClose(): void;
 }
 
@@ -33,7 +36,7 @@ interface LeaderboardImageSheetProps {
 export function LeaderboardImageSheet({
   poolName,
   entries,
-  isProvisional,
+  liveMatches,
   onClose,
 }: LeaderboardImageSheetProps): ReactElement {
   const { t } = useTranslation();
@@ -43,6 +46,7 @@ export function LeaderboardImageSheet({
   const userId = useAppSelector(selectUserId);
   const now = useNow();
   const imageRef = useRef<View>(null);
+  const isProvisional = liveMatches.length > 0;
   const sharedEntries = entries.filter(
     (entry) => entry.rank <= MAX_SHARED_RANK || entry.userId === userId,
   );
@@ -72,6 +76,11 @@ export function LeaderboardImageSheet({
             <Logo size={28} />
             <Wordmark variant="rowTitle" />
           </View>
+          {liveMatches.map((match) => (
+            <View key={match.id} style={styles.liveMatch}>
+              <MatchScoreline match={match} />
+            </View>
+          ))}
           <Card style={styles.table}>
             <LeaderboardHeadings />
             {sharedEntries.map((entry) => (
@@ -89,5 +98,6 @@ const styles = StyleSheet.create({
   image: { padding: SPACING.sm },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, padding: SPACING.sm },
   title: { flex: 1 },
+  liveMatch: { paddingHorizontal: SPACING.sm, paddingBottom: SPACING.sm },
   table: { gap: 0, padding: 0, paddingBottom: SPACING.sm },
 });

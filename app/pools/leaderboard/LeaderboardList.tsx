@@ -78,7 +78,11 @@ export function LeaderboardList({
         }
       />
       {pinnedEntry && (
-        <View style={[styles.pinnedRow, { backgroundColor: colors.surfaceVariant }]}>
+        // A screen reader reaches a listed entry in the list, so it skips this copy.
+        <View
+          aria-hidden={pinnedEntry === listedOwnEntry}
+          style={[styles.pinnedRow, { backgroundColor: colors.surfaceVariant }]}
+        >
           <LeaderboardRow entry={pinnedEntry} isOwn />
         </View>
       )}

@@ -8,28 +8,36 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { IconTile } from '../../../components/IconTile';
 import { LinkCard } from '../../../components/LinkCard';
+import { Skeleton } from '../../../components/Skeleton';
 import { ACCENT_FILLS, RADIUS, SPACING } from '../../../constants/theme';
 import { useTheme } from '../../../hooks/useTheme';
 import { usePredictionProgress } from './usePredictionProgress';
 
-function ProgressBar({ predicted, total }: { predicted: number; total: number }): ReactElement {
+const PROGRESS_BAR_HEIGHT = 6;
+
+interface ProgressBarProps {
+  predictedCount: number;
+  matchCount: number;
+}
+
+function ProgressBar({ predictedCount, matchCount }: ProgressBarProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
     <View
       accessible
-      aria-label={t('predictions.prompt.progress', { predicted, total })}
+      aria-label={t('predictions.prompt.progress', { predictedCount, matchCount })}
       style={styles.progressBar}
     >
-      {Array.from({ length: total }, (_, index) => {
-        const backgroundColor = index < predicted ? ACCENT_FILLS.predictions : colors.outline;
+      {Array.from({ length: matchCount }, (_, index) => {
+        const backgroundColor = index < predictedCount ? ACCENT_FILLS.predictions : colors.outline;
         return <View key={index} style={[styles.segment, { backgroundColor }]} />;
       })}
     </View>
   );
 }
 
-/** The way from Pools to Predict, or to the results when no match is open. */
+/** Opens Predict, or its results when no match is open. */
 export function PredictionProgressCard({ userId }: { userId: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -53,7 +61,6 @@ export function PredictionProgressCard({ userId }: { userId: string }): ReactEle
     return t('predictions.prompt.remaining', { count: unpredictedMatches.length });
   }
 
-  const predictedCount = nextMatches.length - (unpredictedMatches ?? nextMatches).length;
   return (
     <Card>
       <View style={styles.summary}>
@@ -65,7 +72,14 @@ export function PredictionProgressCard({ userId }: { userId: string }): ReactEle
           </AppText>
         </View>
       </View>
-      <ProgressBar predicted={predictedCount} total={nextMatches.length} />
+      {unpredictedMatches ? (
+        <ProgressBar
+          predictedCount={nextMatches.length - unpredictedMatches.length}
+          matchCount={nextMatches.length}
+        />
+      ) : (
+        <Skeleton height={PROGRESS_BAR_HEIGHT} />
+      )}
       <Button
         label={t('predictions.title')}
         accent="predictions"
@@ -79,5 +93,5 @@ const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   text: { flex: 1 },
   progressBar: { flexDirection: 'row', gap: SPACING.xs },
-  segment: { flex: 1, height: 6, borderRadius: RADIUS.pill },
+  segment: { flex: 1, height: PROGRESS_BAR_HEIGHT, borderRadius: RADIUS.pill },
 });

@@ -37,17 +37,17 @@ export function MatchPointsRow({
   const { formatShortDate } = useFormatters();
   const description = useMatchDescription(match);
 
-  function formatDefaultNote(): string {
+  function formatStatus(): string | undefined {
     if (match.status === 'CANCELLED') return t('common.status.cancelled');
     if (match.hasExtraTime) return t('predictions.afterRegulationTime');
-    if (isMatchInPlay(match)) return t('pools.leaderboard.provisional');
-    return formatShortDate(match.kickoffUtc);
+    return isMatchInPlay(match) ? t('pools.leaderboard.provisional') : undefined;
   }
 
+  const statusText = note ?? formatStatus();
   const pointsLabel = points === null ? undefined : t('pools.points', { count: points });
   return (
     <SpringPressable
-      aria-label={[description, label, note, pointsLabel].filter(Boolean).join(', ')}
+      aria-label={[description, label, statusText, pointsLabel].filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('MatchDetail', { matchId: match.id, tab: 'pools' })}
     >
       <Card style={styles.card}>
@@ -57,7 +57,7 @@ export function MatchPointsRow({
             <AppText variant="label" color={labelColor}>
               {label ?? formatStageLabel(match, t)}
             </AppText>
-            {` · ${note ?? formatDefaultNote()}`}
+            {` · ${statusText ?? formatShortDate(match.kickoffUtc)}`}
           </AppText>
         </View>
         {points !== null && <PointsBadge points={points} />}

@@ -9,6 +9,8 @@ import type { Match } from '../../../domain/tournament/match';
 import { useAppSelector } from '../../../hooks/useStore';
 import { selectTeam } from '../../../store/tournament';
 
+const TEXT_PROPS = { variant: 'rowTitle', align: 'center', maxFontSizeMultiplier: 1.15 } as const;
+
 /** `SCO 0 – 1 BRA` between flags, with the score that predictions are judged on. */
 export function MatchScoreline({ match }: { match: Match }): ReactElement {
   const homeTeam = useAppSelector((state) => selectTeam(state, match.homeTeamId));
@@ -17,8 +19,12 @@ export function MatchScoreline({ match }: { match: Match }): ReactElement {
   return (
     <View style={styles.scoreline}>
       <Flag teamId={match.homeTeamId} />
-      <AppText variant="rowTitle" maxFontSizeMultiplier={1.15}>
-        {homeTeam?.code} {score ? `${score.home} – ${score.away}` : '–'} {awayTeam?.code}
+      <AppText {...TEXT_PROPS} style={styles.teamCode}>
+        {homeTeam?.code}
+      </AppText>
+      <AppText {...TEXT_PROPS}>{score ? `${score.home} – ${score.away}` : '–'}</AppText>
+      <AppText {...TEXT_PROPS} style={styles.teamCode}>
+        {awayTeam?.code}
       </AppText>
       <Flag teamId={match.awayTeamId} />
     </View>
@@ -26,5 +32,7 @@ export function MatchScoreline({ match }: { match: Match }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  scoreline: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  scoreline: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  // Equal widths align the scores and flags of a list.
+  teamCode: { minWidth: 36 },
 });

@@ -16,27 +16,31 @@ import { useIsConnected } from '../hooks/useIsConnected';
 interface MemberManagementListProps {
   pool: Pool;
   members: RankedMember[];
-  canRemoveMembers: boolean;
+  ownUserId: string;
 }
 
 export function MemberManagementList({
   pool,
   members,
-  canRemoveMembers,
+  ownUserId,
 }: MemberManagementListProps): ReactElement {
   const { t } = useTranslation();
   const { firebase } = useServices();
   const isConnected = useIsConnected();
   const [memberToRemove, setMemberToRemove] = useState<RankedMember | null>(null);
+  const canRemoveMembers = ownUserId === pool.ownerId;
 
   function renderMember(member: RankedMember): ReactElement {
     const isOwner = member.userId === pool.ownerId;
+    const isOwn = member.userId === ownUserId;
+    const name = member.displayName;
     const points = t('pools.points', { count: member.points });
     return (
       <ListRow
         key={member.userId}
         leading={<RankBadge rank={member.rank} />}
-        title={member.displayName}
+        title={isOwn ? t('pools.ownName', { name }) : name}
+        titleColor={isOwn ? 'pools' : 'textPrimary'}
         subtitle={isOwner ? `${points} · ${t('pools.settings.owner')}` : points}
         trailing={
           canRemoveMembers &&
@@ -44,7 +48,7 @@ export function MemberManagementList({
             <IconButton
               icon="person-remove-outline"
               color="error"
-              label={t('pools.remove.action', { name: member.displayName })}
+              label={t('pools.remove.action', { name })}
               isDisabled={!isConnected}
               onPress={() => setMemberToRemove(member)}
             />

@@ -1,4 +1,3 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,26 +10,29 @@ import { useToast } from '../../../hooks/useToast';
 import { deletePool, leavePool, regenerateInviteCode } from '../../../lib/api/pools';
 import { SheetActionRow } from './SheetActionRow';
 
-export function PoolActions({ pool, isOwner }: { pool: Pool; isOwner: boolean }): ReactElement {
+/** Runs a request that ends the user's membership, and closes the pool's screens on success. */
+export type ExitPool = (sendRequest: () => Promise<void>) => Promise<void>;
+
+interface PoolActionsProps {
+  pool: Pool;
+  isOwner: boolean;
+  exitPool: ExitPool;
+}
+
+export function PoolActions({ pool, isOwner, exitPool }: PoolActionsProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { firebase } = useServices();
   const { showSuccess } = useToast();
   const { id: poolId, name } = pool;
 
-  function returnToPools(message: string): void {
-    showSuccess(message);
-    navigation.dispatch(StackActions.popTo('Main', { screen: 'Pools' }));
-  }
-
   async function confirmLeave(): Promise<void> {
-    await leavePool(firebase, { poolId });
-    returnToPools(t('pools.leave.done', { name }));
+    await exitPool(() => leavePool(firebase, { poolId }));
+    showSuccess(t('pools.leave.done', { name }));
   }
 
   async function confirmDeletion(): Promise<void> {
-    await deletePool(firebase, { poolId });
-    returnToPools(t('pools.delete.done'));
+    await exitPool(() => deletePool(firebase, { poolId }));
+    showSuccess(t('pools.delete.done'));
   }
 
   function getLeaveMessage(): string {

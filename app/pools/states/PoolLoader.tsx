@@ -22,6 +22,8 @@ export interface LoadedPool {
 
 interface PoolLoaderProps {
   poolId: string;
+  /** While set, it is rendered instead of the live data. */
+  frozenPool?: LoadedPool;
   children(loadedPool: LoadedPool): ReactElement;
 }
 
@@ -45,23 +47,24 @@ function PoolNotFoundScreen(): ReactElement {
   );
 }
 
-function PoolSubscriber({ poolId, children }: PoolLoaderProps): ReactElement {
+function PoolSubscriber({ poolId, frozenPool, children }: PoolLoaderProps): ReactElement {
   const subscription = usePoolLeaderboard(poolId);
   const leaderboard = subscription.data;
+  if (frozenPool) return children(frozenPool);
   if (leaderboard === null) return <PoolNotFoundScreen />;
   if (leaderboard === undefined) return <SubscriptionFallbackScreen subscription={subscription} />;
   return children({ leaderboard, subscription });
 }
 
-/** Renders a private pool's screen once it has loaded, and every other state in its place. */
-export function PoolLoader({ poolId, children }: PoolLoaderProps): ReactElement {
+/** Renders a private pool's screen once it has loaded, or else its guest, loading or error state. */
+export function PoolLoader({ poolId, frozenPool, children }: PoolLoaderProps): ReactElement {
   const userId = useAppSelector(selectUserId);
   // poolId can come from a deep link.
   const isPrivatePoolId = poolId !== GLOBAL_POOL_ID && documentIdSchema.safeParse(poolId).success;
   if (userId === null) return <GuestScreen />;
   if (!isPrivatePoolId) return <PoolNotFoundScreen />;
   return (
-    <PoolSubscriber key={poolId} poolId={poolId}>
+    <PoolSubscriber key={poolId} poolId={poolId} frozenPool={frozenPool}>
       {children}
     </PoolSubscriber>
   );

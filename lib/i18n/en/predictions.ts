@@ -44,7 +44,7 @@ export const predictions = {
     nextLock: 'Next lock in {{duration}}',
     complete: 'You’re up to date',
     title: 'Your predictions',
-    progress: '{{predicted}} of the next {{total}} predicted',
+    progress: '{{predictedCount}} of the next {{matchCount}} predicted',
   },
   noOpenMatches: {
     title: 'Nothing to predict right now',

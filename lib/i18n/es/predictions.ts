@@ -33,7 +33,7 @@ export const predictions: typeof english = {
   conflict: {
     title: 'Tus quinielas tienen pronósticos distintos',
     message:
-      'Esto los reemplaza todos. Para cambiar solo uno, elige su quiniela arriba en Pronosticar.',
+      'Se reemplazarán todos. Para cambiar solo uno, elige su quiniela en la pantalla Pronosticar.',
   },
   failure: {
     locked: '{{match}} cerró antes de que se guardara tu cambio.',
@@ -43,10 +43,10 @@ export const predictions: typeof english = {
   prompt: {
     remaining_one: '{{count}} partido por pronosticar',
     remaining_other: '{{count}} partidos por pronosticar',
-    nextLock: 'El próximo en {{duration}}',
+    nextLock: 'Próximo cierre en {{duration}}',
     complete: 'Estás al día',
     title: 'Tus pronósticos',
-    progress: '{{predicted}} de los próximos {{total}} con pronóstico',
+    progress: '{{predictedCount}} de los próximos {{matchCount}} con pronóstico',
   },
   noOpenMatches: {
     title: 'Nada que pronosticar por ahora',

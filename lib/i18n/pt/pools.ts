@@ -66,7 +66,7 @@ export const pools: typeof english = {
     paste: 'Colar convite',
     nothingToPaste: 'Copie antes um convite ou o código.',
     submit: 'Entrar no bolão',
-    signIn: 'Faça login para entrar',
+    signIn: 'Entre para participar',
   },
   predictOnce: {
     title: 'Palpite uma vez só',

@@ -32,20 +32,21 @@ export const predictions: typeof english = {
   applyToAll: 'Usar {{score}} em todos os bolões',
   conflict: {
     title: 'Seus bolões têm palpites diferentes',
-    message: 'Isso substitui todos eles. Para mudar só um, escolha o bolão no topo de Palpitar.',
+    message:
+      'Todos serão substituídos. Para mudar só um, escolha o bolão no topo da tela Palpitar.',
   },
   failure: {
-    locked: '{{match}} fechou antes de a sua alteração ser salva.',
+    locked: '{{match}} fechou antes que sua alteração fosse salva.',
     unsaved: 'Seu palpite para {{match}} não foi salvo.',
     dismiss: 'Dispensar',
   },
   prompt: {
     remaining_one: '{{count}} jogo sem palpite',
     remaining_other: '{{count}} jogos sem palpite',
-    nextLock: 'O próximo em {{duration}}',
+    nextLock: 'Próximo prazo em {{duration}}',
     complete: 'Palpites em dia',
     title: 'Seus palpites',
-    progress: '{{predicted}} dos próximos {{total}} com palpite',
+    progress: '{{predictedCount}} dos próximos {{matchCount}} com palpite',
   },
   noOpenMatches: {
     title: 'Nenhum jogo aberto agora',
