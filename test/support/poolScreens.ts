@@ -4,6 +4,8 @@ import { getFirestore } from 'firebase-admin/firestore';
 
 import finalSnapshot from '../../data/snapshots/final.json';
 import { computeTotals } from '../../domain/pools/scoring';
+import { MINUTE_MS } from '../../domain/time';
+import { pressButton } from './buttons';
 import { seedMembers, seedPool } from './poolDocuments';
 import { renderApp } from './renderApp';
 import { seedDocument, seedFeedStatus, seedMatch, seedUser } from './seed';
@@ -27,6 +29,12 @@ export function setMembershipPoints(membershipId, pointsByMatch) {
   return getFirestore().doc(`memberships/${membershipId}`).update(fields);
 }
 
+/** The fields of a match in its 30th minute. */
+export function buildLiveScore(homeGoals, awayGoals) {
+  const startedAt = Date.now() - 30 * MINUTE_MS;
+  return { status: 'LIVE', kickoffUtc: startedAt, startedAt, minute: 30, homeGoals, awayGoals };
+}
+
 /** Seeds a tournament with one match per item of `matches`, and starts the app on it. */
 export async function renderAppWithMatches({ matches: matchOverrides = [{}], ...options }) {
   const matches = await Promise.all(matchOverrides.map(seedMatch));
@@ -43,14 +51,6 @@ export async function renderAppWithMatches({ matches: matchOverrides = [{}], ...
 /** Resolves once the app has received the seeded teams, whose listener starts after the matches'. */
 export function waitForTournamentSync() {
   return waitFor(async () => expect(await AsyncStorage.getItem('noventa.teams')).not.toBeNull());
-}
-
-export function findEnabledButton(name) {
-  return screen.findByRole('button', { name, disabled: false });
-}
-
-export async function pressButton(name) {
-  fireEvent.press(await findEnabledButton(name));
 }
 
 export async function submitInviteCode(text) {
