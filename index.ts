@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { createURL } from 'expo-linking';
 import { createElement } from 'react';
+import { Appearance } from 'react-native';
 
 import { App } from './app/App';
 import finalSnapshot from './data/snapshots/final.json';
@@ -39,6 +40,7 @@ const services: AppServices = {
   publicBaseUrl: config.EXPO_PUBLIC_BASE_URL,
   linkPrefix: createURL(''),
   networkMonitor,
+  systemAppearance: Appearance,
   deviceIdProvider,
   socialSignIn: createNativeSocialSignIn({
     googleWebClientId: config.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID,

@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import {
@@ -11,6 +12,7 @@ import { I18nextProvider } from 'react-i18next';
 import { useColorScheme } from 'react-native';
 
 import { THEMES } from '../constants/theme';
+import { useServices } from '../hooks/useServices';
 import { useAppSelector } from '../hooks/useStore';
 import { ThemeContext } from '../hooks/useTheme';
 import { createI18n } from '../lib/i18n/createI18n';
@@ -18,6 +20,7 @@ import { selectLanguage, selectThemePreference } from '../store/settings';
 
 /** Applies the user's theme and language to everything below it. */
 export function PreferencesProvider({ children }: PropsWithChildren): ReactElement {
+  const { systemAppearance } = useServices();
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const themePreference = useAppSelector(selectThemePreference);
   const theme = THEMES[themePreference === 'auto' ? systemScheme : themePreference];
@@ -29,13 +32,19 @@ export function PreferencesProvider({ children }: PropsWithChildren): ReactEleme
   }, [i18n, language]);
 
   useEffect(() => {
+    systemAppearance.setColorScheme(themePreference === 'auto' ? 'unspecified' : themePreference);
+  }, [systemAppearance, themePreference]);
+
+  useEffect(() => {
     void setBackgroundColorAsync(theme.colors.background);
   }, [theme]);
 
+  const systemBarStyle = theme.scheme === 'dark' ? 'light' : 'dark';
   return (
     <I18nextProvider i18n={i18n}>
       <ThemeContext value={theme}>
-        <StatusBar style={theme.scheme === 'dark' ? 'light' : 'dark'} />
+        <StatusBar style={systemBarStyle} />
+        <NavigationBar style={systemBarStyle} />
         {children}
       </ThemeContext>
     </I18nextProvider>

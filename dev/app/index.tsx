@@ -2,7 +2,7 @@ import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { createURL } from 'expo-linking';
 import { browserLocalPersistence } from 'firebase/auth';
-import { Platform } from 'react-native';
+import { Appearance, Platform } from 'react-native';
 
 import { App } from '../../app/App';
 import scheduleSnapshot from '../../data/snapshots/schedule.json';
@@ -41,6 +41,8 @@ const services: AppServices = {
   publicBaseUrl: getDevPublicBaseUrl(host),
   linkPrefix: createURL('/'),
   networkMonitor,
+  // react-native-web has no Appearance.setColorScheme.
+  systemAppearance: isBrowser ? { setColorScheme: () => undefined } : Appearance,
   deviceIdProvider: isBrowser ? browserDeviceIdProvider : deviceIdProvider,
   socialSignIn,
   pushGateway,

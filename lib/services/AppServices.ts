@@ -6,6 +6,7 @@ import type { DeviceIdProvider } from './DeviceIdProvider';
 import type { NetworkMonitor } from './NetworkMonitor';
 import type { PushGateway } from './PushGateway';
 import type { SocialSignIn } from './SocialSignIn';
+import type { SystemAppearance } from './SystemAppearance';
 
 /** Everything that differs between production, development and tests. An entry point builds it. */
 export interface AppServices {
@@ -17,6 +18,7 @@ export interface AppServices {
   /** The prefix of deep links into this installation, such as `noventa://`. */
   linkPrefix: string;
   networkMonitor: NetworkMonitor;
+  systemAppearance: SystemAppearance;
   deviceIdProvider: DeviceIdProvider;
   socialSignIn: SocialSignIn;
   pushGateway: PushGateway;

@@ -53,6 +53,7 @@ export async function renderApp(options = {}) {
     publicBaseUrl: 'https://noventa.example',
     linkPrefix: 'noventa://',
     networkMonitor: new FakeNetworkMonitor(firebase.firestore),
+    systemAppearance: { setColorScheme: jest.fn() },
     deviceIdProvider: { getDeviceId: async () => 'test-device-0001' },
     socialSignIn: new FakeSocialSignIn(),
     pushGateway: new FakePushGateway(firebase),
