@@ -14,10 +14,12 @@ export async function readCacheEntry<Value>(
   key: string,
   { version, schema }: CacheFormat<Value>,
 ): Promise<Value | undefined> {
-  const entrySchema = z.object({ version: z.literal(version), value: schema });
   try {
     const json = await AsyncStorage.getItem(KEY_PREFIX + key);
-    return json === null ? undefined : entrySchema.parse(JSON.parse(json)).value;
+    if (json === null) return undefined;
+    // The first screen waits for this. Without a JIT, a compiled schema parses several times faster.
+    const entrySchema = z.compile(z.object({ version: z.literal(version), value: schema }));
+    return entrySchema.parse(JSON.parse(json)).value;
   } catch {
     return undefined;
   }
