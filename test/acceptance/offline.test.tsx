@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { seedFollow } from '../support/notificationFixtures';
 import { renderApp, restartApp } from '../support/renderApp';
-import { seedDocument, seedFeedStatus, seedMatch, seedUser } from '../support/seed';
+import { seedFeedStatus, seedMatch, seedUser } from '../support/seed';
 
 const OFFLINE_BANNER_PATTERN = /^Offline, updated (\d+ \w+ )?\d\d:\d\d$/;
 
@@ -9,13 +10,7 @@ async function loadDataThenRestartOffline(path) {
   const user = await seedUser();
   await seedMatch();
   await seedFeedStatus();
-  await seedDocument('follows/user-1_MEX', {
-    userId: user.id,
-    targetType: 'TEAM',
-    targetId: 'MEX',
-    teamId: 'MEX',
-    notify: true,
-  });
+  await seedFollow(user.id);
   const services = await renderApp({ user });
   await screen.findByText('Next for your teams');
   await services.networkMonitor.setIsOnline(false);

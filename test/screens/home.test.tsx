@@ -4,9 +4,10 @@ import scheduleSnapshot from '../../data/snapshots/schedule.json';
 import { buildTournamentAt } from '../../dev/replay/buildTournamentAt';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/time';
 import { buildMatch } from '../support/builders';
+import { seedFollow } from '../support/notificationFixtures';
 import { getMatchDocuments } from '../support/realMatches';
 import { renderApp } from '../support/renderApp';
-import { seedDocument, seedFeedStatus, seedMatch, seedUser } from '../support/seed';
+import { seedFeedStatus, seedMatch, seedUser } from '../support/seed';
 
 it('shows the champion after the final', async () => {
   await renderApp();
@@ -61,13 +62,7 @@ it('plays the goal overlay when a live match gains a goal', async () => {
 
 it('lists the next match of a followed team', async () => {
   const user = await seedUser();
-  await seedDocument('follows/user-1_PAN', {
-    userId: user.id,
-    targetType: 'TEAM',
-    targetId: 'PAN',
-    teamId: 'PAN',
-    notify: true,
-  });
+  await seedFollow(user.id, { targetId: 'PAN', teamId: 'PAN' });
 
   await renderApp({ user, snapshot: scheduleSnapshot });
 
