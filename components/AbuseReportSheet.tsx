@@ -27,7 +27,7 @@ export function AbuseReportSheet({ subject, onClose }: AbuseReportSheetProps): R
   const { showSuccess } = useToast();
 
   async function submitReport(): Promise<void> {
-    const text = subject.text.slice(0, MAX_REPORTED_TEXT_LENGTH);
+    const text = [...subject.text].slice(0, MAX_REPORTED_TEXT_LENGTH).join('');
     await submitAbuseReport(firebase, { ...subject, text });
     showSuccess(t('moderation.submitted'));
   }

@@ -1,15 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MEDAL_COLORS, RADIUS, SPACING } from '../constants/theme';
+import { applyOpacity, MEDAL_COLORS, RADIUS, SPACING } from '../constants/theme';
 import { useTheme } from '../hooks/useTheme';
 import { AppText } from './AppText';
 
 export function RankBadge({ rank }: { rank: number }): ReactElement {
   const { colors } = useTheme();
   const medalColor = MEDAL_COLORS[rank - 1];
+  const backgroundColor = medalColor ?? applyOpacity(colors.outline, 0.4);
   return (
-    <View style={[styles.badge, { backgroundColor: medalColor ?? colors.surfaceVariant }]}>
+    <View style={[styles.badge, { backgroundColor }]}>
       <AppText variant="label" color={medalColor ? 'onAccent' : 'textSecondary'}>
         {rank}
       </AppText>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ACCENT_FILLS, RADIUS, SPACING } from '../constants/theme';
 import { useControlColor } from '../hooks/useControlColor';
+import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
 import { AppText } from './AppText';
 import { SpringPressable } from './SpringPressable';
 
@@ -23,6 +24,8 @@ export function SegmentedControl<Value extends string>({
   onSelect,
 }: SegmentedControlProps<Value>): ReactElement {
   const backgroundColor = useControlColor();
+  // Equal segments leave too little room for the longest labels in a narrow layout.
+  const flexBasis = useIsNarrowLayout() ? 'auto' : 0;
   return (
     <View role="tablist" style={[styles.track, { backgroundColor }]}>
       {options.map(({ value, label }) => {
@@ -35,7 +38,7 @@ export function SegmentedControl<Value extends string>({
             aria-selected={isSelected}
             hitSlop={{ top: SPACING.xs, bottom: SPACING.xs }}
             onPress={() => onSelect(value)}
-            style={[styles.segment, isSelected && styles.selectedSegment]}
+            style={[styles.segment, { flexBasis }, isSelected && styles.selectedSegment]}
           >
             <AppText
               variant="label"

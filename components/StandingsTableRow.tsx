@@ -1,10 +1,8 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import {
-  ACCENT_FILLS,
   MIN_TOUCH_SIZE,
   RADIUS,
   SPACING,
@@ -17,6 +15,7 @@ import { THIRD_PLACED_QUALIFIER_COUNT } from '../domain/standings/thirdPlacedTea
 import type { StandingRow } from '../domain/tournament/standingRow';
 import { useFormatters } from '../hooks/useFormatters';
 import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
+import { usePushScreen } from '../hooks/usePushScreen';
 import { useAppSelector } from '../hooks/useStore';
 import { useTeamName } from '../hooks/useTeamName';
 import { useTheme } from '../hooks/useTheme';
@@ -25,9 +24,9 @@ import { AppText } from './AppText';
 import { Flag } from './Flag';
 import { SpringPressable } from './SpringPressable';
 
-export const ZONE_COLORS: Record<QualificationZone, string> = {
-  QUALIFYING: ACCENT_FILLS.standings,
-  CONDITIONAL: ACCENT_FILLS.pools,
+export const ZONE_COLORS: Record<QualificationZone, ColorName> = {
+  QUALIFYING: 'standingsGraphic',
+  CONDITIONAL: 'poolsGraphic',
 };
 
 const COLUMNS = [
@@ -105,7 +104,7 @@ export const StandingsTableRow = memo(function StandingsTableRow({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatOrdinal } = useFormatters();
-  const navigation = useNavigation();
+  const pushScreen = usePushScreen();
   const isNarrow = useIsNarrowLayout();
   const teamName = useTeamName(row.teamId);
   const teamCode = useAppSelector((state) => selectTeam(state, row.teamId)?.code);
@@ -123,11 +122,10 @@ export const StandingsTableRow = memo(function StandingsTableRow({
   return (
     <SpringPressable
       aria-label={labelParts.join(', ')}
-      // On a Team screen, `navigate` would replace that screen's team instead of adding a screen.
-      onPress={() => navigation.dispatch(StackActions.push('Team', { teamId: row.teamId }))}
+      onPress={() => pushScreen('Team', { teamId: row.teamId })}
       style={[styles.row, isHighlighted && { backgroundColor: colors.surfaceVariant }]}
     >
-      <View style={[styles.marker, zone && { backgroundColor: ZONE_COLORS[zone] }]} />
+      <View style={[styles.marker, zone && { backgroundColor: colors[ZONE_COLORS[zone]] }]} />
       <Cell text={String(row.rank)} width={24} variant="label" color="textMuted" />
       <Flag teamId={row.teamId} width={22} />
       <AppText

@@ -13,7 +13,7 @@ export const ACCENT_FILLS = {
 };
 export type Accent = keyof typeof ACCENT_FILLS;
 
-// In a palette, an accent's entry is its text colour.
+// In a palette, an accent's entry is its text colour. A `Graphic` entry is for bars and markers.
 const DARK_COLORS = {
   background: '#030d18',
   surface: '#132b36',
@@ -35,6 +35,8 @@ const DARK_COLORS = {
   pools: '#fbbf24',
   assistant: '#b9a3fc',
   error: '#fb8a8a',
+  standingsGraphic: '#a3e635',
+  poolsGraphic: '#fbbf24',
 };
 export type ColorName = keyof typeof DARK_COLORS;
 
@@ -59,6 +61,8 @@ const LIGHT_COLORS: Record<ColorName, string> = {
   pools: '#854d0e',
   assistant: '#6d28d9',
   error: '#b91c1c',
+  standingsGraphic: '#65a30d',
+  poolsGraphic: '#d97706',
 };
 
 export interface Theme {

@@ -7,14 +7,16 @@ import { ZONE_COLORS } from '../../components/StandingsTableRow';
 import { RADIUS, SPACING } from '../../constants/theme';
 import type { QualificationZone } from '../../domain/standings/qualificationZone';
 import { THIRD_PLACED_QUALIFIER_COUNT } from '../../domain/standings/thirdPlacedTeams';
+import { useTheme } from '../../hooks/useTheme';
 
 export function ZoneLegend({ zones }: { zones: QualificationZone[] }): ReactElement {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   return (
     <View style={styles.legend}>
       {zones.map((zone) => (
         <View key={zone} style={styles.entry}>
-          <View style={[styles.dot, { backgroundColor: ZONE_COLORS[zone] }]} />
+          <View style={[styles.dot, { backgroundColor: colors[ZONE_COLORS[zone]] }]} />
           <AppText variant="caption" color="textMuted" style={styles.label}>
             {t(`standings.zones.${zone}`, { qualifierCount: THIRD_PLACED_QUALIFIER_COUNT })}
           </AppText>

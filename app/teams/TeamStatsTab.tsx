@@ -6,7 +6,7 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { SectionHeader } from '../../components/SectionHeader';
-import { ACCENT_FILLS, RADIUS, SPACING } from '../../constants/theme';
+import { RADIUS, SPACING } from '../../constants/theme';
 import type { TeamStats } from '../../domain/tournament/matchDetails';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useAppSelector } from '../../hooks/useStore';
@@ -72,7 +72,9 @@ function AverageBar({ statistic, average }: AverageBarProps): ReactElement | nul
         <AppText variant="rowTitle">{valueText}</AppText>
       </View>
       <View style={[styles.track, { backgroundColor: colors.surfaceVariant }]}>
-        <View style={[styles.bar, { width: `${percent}%` }]} />
+        <View
+          style={[styles.bar, { width: `${percent}%`, backgroundColor: colors.standingsGraphic }]}
+        />
       </View>
     </View>
   );
@@ -120,5 +122,5 @@ const styles = StyleSheet.create({
   labelRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   label: { flex: 1 },
   track: { borderRadius: RADIUS.pill },
-  bar: { height: 6, borderRadius: RADIUS.pill, backgroundColor: ACCENT_FILLS.standings },
+  bar: { height: 6, borderRadius: RADIUS.pill },
 });

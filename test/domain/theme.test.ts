@@ -1,6 +1,7 @@
 import { ACCENT_FILLS, MEDAL_COLORS, THEMES } from '../../constants/theme';
 
 const MIN_CONTRAST_RATIO = 4.5;
+const MIN_GRAPHIC_CONTRAST_RATIO = 3;
 const TEXT_COLOR_NAMES = [
   'textPrimary',
   'textSecondary',
@@ -34,6 +35,12 @@ describe.each(['light', 'dark'])('the %s theme', (scheme) => {
       expect(lowContrastNames).toEqual([]);
     },
   );
+
+  it.each(['standingsGraphic', 'poolsGraphic'])('keeps %s visible on a card', (name) => {
+    const ratio = computeContrastRatio(colors[name], colors.surface);
+
+    expect(ratio).toBeGreaterThanOrEqual(MIN_GRAPHIC_CONTRAST_RATIO);
+  });
 
   it('has no low-contrast label on an accent fill', () => {
     const lowContrastFills = [...Object.values(ACCENT_FILLS), ...MEDAL_COLORS].filter(
