@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,9 +6,10 @@ import { SPACING } from '../constants/theme';
 import { getTeamId, isMatchInPlay, type Match, type Side } from '../domain/tournament/match';
 import { useMatchDescription } from '../hooks/useMatchDescription';
 import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
+import { usePushScreen } from '../hooks/usePushScreen';
 import { useScoreText } from '../hooks/useScoreText';
-import { useTeamName } from '../hooks/useTeamName';
-import { formatShortStageLabel, formatShortStatus, formatSlotLabel } from '../lib/i18n/matchLabels';
+import { useSideName } from '../hooks/useSideName';
+import { formatShortStageLabel, formatShortStatus } from '../lib/i18n/matchLabels';
 import { AppText } from './AppText';
 import { Flag } from './Flag';
 import { KickoffDay } from './KickoffDay';
@@ -24,12 +24,10 @@ interface MatchRowProps {
 }
 
 function TeamCell({ match, side }: { match: Match; side: Side }): ReactElement {
-  const { t } = useTranslation();
   const isNarrow = useIsNarrowLayout();
   const teamId = getTeamId(match, side);
-  const teamName = useTeamName(teamId);
+  const name = useSideName(match, side);
   const isHome = side === 'home';
-  const slot = isHome ? match.homeSlot : match.awaySlot;
   const isUndecided = teamId === null;
   const hasLost = match.winnerTeamId !== null && match.winnerTeamId !== teamId;
 
@@ -44,7 +42,7 @@ function TeamCell({ match, side }: { match: Match; side: Side }): ReactElement {
         adjustsFontSizeToFit
         style={styles.teamName}
       >
-        {isUndecided && slot ? formatSlotLabel(slot, t) : teamName}
+        {name}
       </AppText>
     </View>
   );
@@ -72,12 +70,12 @@ function ResultCell({ match, hasDate }: MatchRowProps): ReactElement {
 
 /** One match in a list. Opens Match Detail. */
 export const MatchRow = memo(function MatchRow({ match, hasDate }: MatchRowProps): ReactElement {
-  const navigation = useNavigation();
+  const pushScreen = usePushScreen();
   const description = useMatchDescription(match);
   return (
     <SpringPressable
       aria-label={description}
-      onPress={() => navigation.navigate('MatchDetail', { matchId: match.id })}
+      onPress={() => pushScreen('MatchDetail', { matchId: match.id })}
       style={styles.row}
     >
       <TeamCell match={match} side="home" />

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +17,7 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { useMatchDescription } from '../../../hooks/useMatchDescription';
 import { useTheme } from '../../../hooks/useTheme';
 import type { Formatters } from '../../../lib/i18n/formatters';
-import { formatShortStatus, formatSlotLabel } from '../../../lib/i18n/matchLabels';
+import { formatShortStatus } from '../../../lib/i18n/matchLabels';
 import { BracketSide } from './BracketSide';
 import { BracketText } from './BracketText';
 
@@ -29,14 +30,8 @@ function formatCaption(match: Match, formatters: Formatters, t: TFunction): stri
   return match.hasExtraTime ? `${date} · ${t('common.status.extraTimeShort')}` : date;
 }
 
-function listUndecidedSlots({ homeTeamId, homeSlot, awayTeamId, awaySlot }: Match): string[] {
-  const slots = [homeTeamId ? null : homeSlot, awayTeamId ? null : awaySlot];
-  return slots.filter((slot) => slot !== null);
-}
-
 interface BracketMatchNodeProps extends BracketNode {
   hasFollowedTeam: boolean;
-  onPress(matchId: string): void;
 }
 
 export const BracketMatchNode = memo(function BracketMatchNode({
@@ -47,21 +42,16 @@ export const BracketMatchNode = memo(function BracketMatchNode({
   isCompact,
   hasHeading,
   hasFollowedTeam,
-  onPress,
 }: BracketMatchNodeProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const navigation = useNavigation();
   const formatters = useFormatters();
   const description = useMatchDescription(match);
   const matchNumber = getMatchNumber(match.id);
   const isFinal = match.stage === 'FINAL';
   const regularBorderColor = hasFollowedTeam ? colors.standings : colors.surface;
   const borderColor = isFinal ? ACCENT_FILLS.pools : regularBorderColor;
-  const labelParts = [
-    t('standings.bracket.matchNumber', { number: matchNumber }),
-    description,
-    ...listUndecidedSlots(match).map((slot) => formatSlotLabel(slot, t)),
-  ];
 
   return (
     <View style={[styles.node, { left: x, top: y, width }]}>
@@ -71,8 +61,8 @@ export const BracketMatchNode = memo(function BracketMatchNode({
         </BracketText>
       )}
       <SpringPressable
-        aria-label={labelParts.join(', ')}
-        onPress={() => onPress(match.id)}
+        aria-label={`${t('standings.bracket.matchNumber', { number: matchNumber })}, ${description}`}
+        onPress={() => navigation.navigate('MatchDetail', { matchId: match.id })}
         style={[styles.card, { backgroundColor: colors.surface, borderColor }]}
       >
         <View style={styles.captionRow}>

@@ -1,5 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
-import { useCallback, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -33,20 +32,11 @@ export function BracketTree({
 }: BracketTreeProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const navigation = useNavigation();
   const followedTeamIds = useAppSelector(selectFollowedTeamIds);
-  const { gesture, contentStyle, zoomByFactor, showWholeContent, isPanRelease } =
-    useBracketViewport(
-      { content: layout.size, viewport: viewportSize },
-      layout.focusArea,
-      focusRequestCount,
-    );
-
-  const openMatch = useCallback(
-    (matchId: string) => {
-      if (!isPanRelease()) navigation.navigate('MatchDetail', { matchId });
-    },
-    [navigation, isPanRelease],
+  const { gesture, contentStyle, zoomByFactor, showWholeContent } = useBracketViewport(
+    { content: layout.size, viewport: viewportSize },
+    layout.focusArea,
+    focusRequestCount,
   );
 
   return (
@@ -69,7 +59,6 @@ export function BracketTree({
               <BracketMatchNode
                 key={node.match.id}
                 {...node}
-                onPress={openMatch}
                 hasFollowedTeam={followedTeamIds.some((teamId) => hasTeam(node.match, teamId))}
               />
             ))}

@@ -19,15 +19,11 @@ import {
   type ViewportTransform,
 } from '../../../domain/bracket/viewport';
 
-const PAN_RELEASE_WINDOW_MS = 100;
-
 interface BracketViewport {
   gesture: ComposedGesture;
   contentStyle: AnimatedStyle<ViewStyle>;
   zoomByFactor(factor: number): void;
   showWholeContent(): void;
-  /** A mouse reports the release of a drag as a press on the node under it. */
-  isPanRelease(): boolean;
 }
 
 /**
@@ -44,7 +40,6 @@ export function useBracketViewport(
   const x = useSharedValue(focus.x);
   const y = useSharedValue(focus.y);
   const scale = useSharedValue(focus.scale);
-  const panEndTime = useSharedValue(0);
 
   const getTransform = (): ViewportTransform => {
     'worklet';
@@ -80,7 +75,6 @@ export function useBracketViewport(
       setTransform(clampTransform(moved, bounds));
     })
     .onEnd(({ velocityX, velocityY }) => {
-      panEndTime.set(Date.now());
       const rangeX = getOffsetRange(content.width * scale.get(), viewport.width);
       const rangeY = getOffsetRange(content.height * scale.get(), viewport.height);
       x.set(withDecay({ velocity: velocityX, clamp: rangeX }));
@@ -98,15 +92,9 @@ export function useBracketViewport(
     transform: [{ translateX: x.get() }, { translateY: y.get() }, { scale: scale.get() }],
   }));
 
-  const isPanRelease = useCallback(
-    () => Date.now() - panEndTime.get() < PAN_RELEASE_WINDOW_MS,
-    [panEndTime],
-  );
-
   return {
     gesture: Gesture.Simultaneous(pan, pinch),
     contentStyle,
-    isPanRelease,
     zoomByFactor(factor) {
       const focalPoint = { x: viewport.width / 2, y: viewport.height / 2 };
       animateTransform(zoomTransform(getTransform(), { factor, focalPoint }, bounds));
