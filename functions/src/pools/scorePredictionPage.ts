@@ -1,5 +1,5 @@
 import { isEqual } from 'es-toolkit';
-import { getFirestore, type Transaction } from 'firebase-admin/firestore';
+import { FieldValue, getFirestore, type Transaction } from 'firebase-admin/firestore';
 import * as z from 'zod';
 
 import {
@@ -71,7 +71,8 @@ function writePoints(
   else delete pointsByMatch[match.id];
   if (isEqual(pointsByMatch, membership.pointsByMatch)) return;
   transaction.update(getMembershipReference(membership.poolId, membership.userId), {
-    pointsByMatch,
+    // Sending the whole map would make each write grow with the member's history.
+    [`pointsByMatch.${match.id}`]: pointsByMatch[match.id] ?? FieldValue.delete(),
     ...computeTotals(pointsByMatch),
   });
 }
