@@ -1,5 +1,6 @@
 import type { PushToken } from '../domain/notifications/push';
 import { registerPushToken, unregisterPushToken } from '../lib/api/notifications';
+import { readProfilePushToken } from '../lib/api/profile';
 import type { AppThunk } from './createStore';
 import {
   reportPushSyncFailure,
@@ -7,7 +8,7 @@ import {
   setPushPermission,
   setRegisteredToken,
 } from './notifications';
-import { selectProfile } from './session';
+import { selectUserId } from './session';
 
 type PushThunk = AppThunk<Promise<void>>;
 
@@ -38,7 +39,10 @@ export function requestPushPermission(): PushThunk {
 
 export function savePushToken(token: PushToken): PushThunk {
   return catchSyncFailure(async (dispatch, getState, { firebase }) => {
-    const isSaved = selectProfile(getState())?.pushToken === token.value;
+    const userId = selectUserId(getState());
+    if (userId === null) return;
+    // The stored profile can predate the registration of the account's other phone.
+    const isSaved = (await readProfilePushToken(firebase, userId)) === token.value;
     if (!isSaved) await registerPushToken(firebase, token);
     dispatch(setRegisteredToken(token));
   });

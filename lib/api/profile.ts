@@ -1,4 +1,5 @@
-import { doc, updateDoc } from 'firebase/firestore';
+import { doc, getDoc, updateDoc } from 'firebase/firestore';
+import * as z from 'zod';
 
 import type { EnsureProfileRequest } from '../../domain/accounts/ensureProfileRequest';
 import { userSchema, type User } from '../../domain/accounts/user';
@@ -7,19 +8,32 @@ import type { FirebaseClient } from './client';
 import { subscribeToDocument, type Observer, type Unsubscribe } from './subscriptions';
 
 /** The fields that the rules let a profile's owner write. */
-type ProfileUpdate = Partial<
+export type ProfileUpdate = Partial<
   Pick<
     User,
     'displayName' | 'language' | 'theme' | 'timeZone' | 'notificationsOn' | 'notificationTypes'
   >
 >;
 
+// The Firestore SDK keeps applying a pending update after the document's deletion, which gives a
+// snapshot with only the updated fields.
+const deletedProfileSchema = z.object({ createdAt: z.never().optional() }).transform(() => null);
+const profileSnapshotSchema = z.union([userSchema, deletedProfileSchema]);
+
 export function subscribeToProfile(
   { firestore }: FirebaseClient,
   userId: string,
   observer: Observer<User | null>,
 ): Unsubscribe {
-  return subscribeToDocument(doc(firestore, 'users', userId), userSchema, observer);
+  return subscribeToDocument(doc(firestore, 'users', userId), profileSnapshotSchema, observer);
+}
+
+export async function readProfilePushToken(
+  { firestore }: FirebaseClient,
+  userId: string,
+): Promise<string | null> {
+  const snapshot = await getDoc(doc(firestore, 'users', userId));
+  return snapshot.get('pushToken') ?? null;
 }
 
 /** Resolves when the server acknowledges the write, so it stays pending while offline. */
