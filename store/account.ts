@@ -1,16 +1,17 @@
 import { SECOND_MS } from '../domain/time';
 import { isAppleAccount, revokeAppleAuthorization } from '../lib/api/appleAuthorization';
 import { endAuthSession } from '../lib/api/auth';
-import { deleteMyData, updateProfile } from '../lib/api/profile';
+import { deleteMyData, updateProfile, type ProfileUpdate } from '../lib/api/profile';
 import type { AppServices } from '../lib/services/AppServices';
 import { applyTimeout } from '../lib/timeout';
 import type { AppThunk } from './createStore';
 
 const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
 
-export function saveDisplayName(userId: string, displayName: string): AppThunk<Promise<void>> {
+/** Rejects when Firestore is unreachable, where `updateProfile` stays pending. */
+export function saveProfileFields(userId: string, fields: ProfileUpdate): AppThunk<Promise<void>> {
   return (_dispatch, _getState, { firebase }) => {
-    const update = updateProfile(firebase, userId, { displayName });
+    const update = updateProfile(firebase, userId, fields);
     return applyTimeout(update, REQUEST_TIMEOUT_MS, 'NETWORK_UNAVAILABLE');
   };
 }

@@ -11,10 +11,10 @@ import { Toggle } from '../../components/Toggle';
 import { SPACING } from '../../constants/theme';
 import { NOTIFICATION_TYPES, type NotificationType, type User } from '../../domain/accounts/user';
 import { useIsPremium } from '../../hooks/useIsPremium';
-import { useServices } from '../../hooks/useServices';
-import { useAppSelector } from '../../hooks/useStore';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { useToast } from '../../hooks/useToast';
-import { updateProfile } from '../../lib/api/profile';
+import type { ProfileUpdate } from '../../lib/api/profile';
+import { saveProfileFields } from '../../store/account';
 import { selectIsOnline } from '../../store/device';
 
 const TYPE_ICONS: Record<NotificationType, IconName> = {
@@ -26,19 +26,17 @@ const TYPE_ICONS: Record<NotificationType, IconName> = {
   reminder: 'alarm-outline',
 };
 
-type SwitchFields = Partial<Pick<User, 'notificationsOn' | 'notificationTypes'>>;
-
 export function NotificationSwitches({ profile }: { profile: User }): ReactElement {
   const { t } = useTranslation();
-  const { firebase } = useServices();
   const { showError } = useToast();
+  const dispatch = useAppDispatch();
   const isOnline = useAppSelector(selectIsOnline);
   const isPremium = useIsPremium();
   const { notificationsOn, notificationTypes } = profile;
 
   // The profile listener shows the pending write at once, and reverts it after a rejection.
-  function saveSwitches(fields: SwitchFields): void {
-    updateProfile(firebase, profile.id, fields).catch(showError);
+  function saveSwitches(fields: ProfileUpdate): void {
+    dispatch(saveProfileFields(profile.id, fields)).catch(showError);
   }
 
   return (

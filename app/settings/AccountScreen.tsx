@@ -4,7 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { DiscardChangesGuard } from '../../components/DiscardChangesGuard';
+import { ErrorBanner } from '../../components/ErrorBanner';
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
@@ -19,7 +22,8 @@ import { selectProfile } from '../../store/session';
 import { SignInScreen } from '../accounts/SignInScreen';
 import { AccountActions } from './AccountActions';
 import { Avatar } from './Avatar';
-import { DisplayNameForm } from './DisplayNameForm';
+import { DisplayNameField } from './DisplayNameField';
+import { useDisplayNameForm } from './useDisplayNameForm';
 
 function ProfileCard({ profile }: { profile: User }): ReactElement {
   const { t } = useTranslation();
@@ -43,24 +47,43 @@ function ProfileCard({ profile }: { profile: User }): ReactElement {
   );
 }
 
-export function AccountScreen(): ReactElement {
+function SignedInAccount({ profile }: { profile: User }): ReactElement {
   const { t } = useTranslation();
-  const profile = useAppSelector(selectProfile);
   const isOnline = useAppSelector(selectIsOnline);
+  const nameForm = useDisplayNameForm(profile);
+  const hasChanges = nameForm.fieldState.isDirty;
+  const footer = hasChanges && (
+    <>
+      <ErrorBanner errorCode={nameForm.errorCode} />
+      <Button
+        label={t('common.save')}
+        isBusy={nameForm.isSaving}
+        isDisabled={!nameForm.canSubmit}
+        onPress={nameForm.submitForm}
+      />
+    </>
+  );
 
-  if (!profile) return <SignInScreen />;
   return (
-    <Screen header={<Header title={t('settings.account.title')} />}>
+    <Screen header={<Header title={t('settings.account.title')} />} footer={footer}>
       <ScrollContent>
         {!isOnline && (
           <Banner icon="cloud-offline-outline" message={t('settings.account.offline')} />
         )}
         <ProfileCard profile={profile} />
-        <DisplayNameForm profile={profile} />
+        <Card>
+          <DisplayNameField form={nameForm} />
+        </Card>
         <AccountActions />
       </ScrollContent>
+      <DiscardChangesGuard hasChanges={hasChanges} />
     </Screen>
   );
+}
+
+export function AccountScreen(): ReactElement {
+  const profile = useAppSelector(selectProfile);
+  return profile ? <SignedInAccount profile={profile} /> : <SignInScreen />;
 }
 
 const styles = StyleSheet.create({

@@ -48,7 +48,8 @@ function AccountRow(): ReactElement {
 
 export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>): ReactElement {
   const { t } = useTranslation();
-  const planLabel = t(useIsPremium() ? 'premium.status.active' : 'premium.status.free');
+  const isPremium = useIsPremium();
+  const planLabel = t(isPremium ? 'premium.status.active' : 'premium.status.free');
 
   return (
     <Screen header={<Header title={t('settings.title')} />}>
@@ -62,7 +63,7 @@ export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>): Re
             accessibilityLabel={`${t('premium.title')}, ${planLabel}`}
             leading={<Icon name="diamond-outline" color="textSecondary" />}
             trailing={
-              <AppText variant="label" color="textMuted">
+              <AppText variant="label" color={isPremium ? 'live' : 'textMuted'}>
                 {planLabel}
               </AppText>
             }

@@ -1,7 +1,23 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
 
-import { pressButton } from './poolScreens';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { authenticateWithCredential } from '../../lib/api/auth';
+import { pressButton } from './buttons';
+import { seedUser } from './seed';
+import { createTestClient } from './testClient';
+
+/** `client` is signed in as the seeded `user`, and `socialSignIn` returns that user's credential. */
+export async function seedSocialUser(overrides = {}, provider = 'google') {
+  const idToken = JSON.stringify({ sub: randomUUID() });
+  const credential = { provider, idToken, authorizationCode: 'code-1' };
+  const client = await createTestClient();
+  const id = await authenticateWithCredential(client, credential);
+  const requestCredential = jest.fn(async () => credential);
+  const user = await seedUser({ id, ...overrides });
+  return { user, client, socialSignIn: { providers: [provider], requestCredential } };
+}
 
 /** Signs in as the free test login, from Onboarding or Sign In. It needs the Functions emulator. */
 export async function selectTestLogin() {
@@ -17,4 +33,16 @@ export async function submitEmailAddress(email) {
 /** Everything that the app has persisted, as one string. */
 export async function readDeviceStorage() {
   return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+}
+
+/** Runs `startOperation`, then fires each timer of at most `timeoutMs` that it started. */
+export async function expireTimeouts(timeoutMs, startOperation) {
+  jest.useFakeTimers({ doNotFake: ['Date', 'nextTick', 'setImmediate', 'queueMicrotask'] });
+  try {
+    const result = await startOperation();
+    act(() => jest.advanceTimersByTime(timeoutMs));
+    return result;
+  } finally {
+    jest.useRealTimers();
+  }
 }

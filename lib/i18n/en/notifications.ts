@@ -15,7 +15,7 @@ export const notifications = {
     'Match alerts cover the teams and players you follow. Reminders come once a day at most, and never at night.',
   blocked: 'Notifications blocked – open system settings',
   allow: 'Allow notifications on this phone',
-  registrationFailed: 'This phone isn’t set up for notifications yet – try again',
+  registrationFailed: 'Notifications aren’t set up yet – try again',
   offline: 'Connect to the internet to change your notifications',
   guest: {
     title: 'Never miss a goal',

@@ -16,7 +16,7 @@ export const notifications: typeof english = {
   footnote:
     'Las alertas cubren las selecciones y los jugadores que sigues. Los recordatorios llegan como máximo una vez al día, y nunca de madrugada.',
   blocked: 'Notificaciones bloqueadas – abre los ajustes del sistema',
-  allow: 'Permitir notificaciones en este teléfono',
+  allow: 'Permitir las notificaciones',
   registrationFailed: 'Este teléfono aún no recibe notificaciones – inténtalo de nuevo',
   offline: 'Conéctate a internet para cambiar tus notificaciones',
   guest: {

@@ -13,8 +13,8 @@ export const settings: typeof english = {
   language: 'Idioma',
   account: {
     title: 'Cuenta',
-    offline: 'Necesitas conexión para cambiar tu cuenta',
-    joined: 'Desde el {{date}}',
+    offline: 'Conéctate para editar tu cuenta',
+    joined: 'Alta: {{date}}',
   },
   name: {
     label: 'Nombre visible',
@@ -61,7 +61,7 @@ export const settings: typeof english = {
       'Goles esperados, tiros, pases, fases de juego y estadísticas de jugadores, seleccionados y reestructurados de World Cup 2026 Analytics Platform, basada en informes públicos de la organización',
     teams: 'Ranking, colores, nombres traducidos, entrenadores y formaciones',
     thirdPlaces: 'Cruces de los terceros de grupo',
-    history: 'Resultados históricos usados en las previsiones',
+    history: 'Resultados históricos usados en las predicciones',
     flags: 'Banderas',
   },
 };

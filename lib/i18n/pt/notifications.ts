@@ -15,7 +15,7 @@ export const notifications: typeof english = {
   premiumOnly: 'Com o Premium',
   footnote:
     'Os alertas valem para as seleções e os jogadores que você segue. Os lembretes chegam no máximo uma vez por dia, e nunca de madrugada.',
-  blocked: 'Notificações bloqueadas – abra os ajustes do sistema',
+  blocked: 'Notificações bloqueadas – abra as configurações do sistema',
   allow: 'Permitir notificações neste celular',
   registrationFailed: 'Este celular ainda não recebe notificações – tente de novo',
   offline: 'Conecte-se à internet para alterar as notificações',
