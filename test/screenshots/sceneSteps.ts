@@ -50,6 +50,10 @@ export function buildCallableError(code) {
   return { error: { status: 'FAILED_PRECONDITION', message: code, details: { code } } };
 }
 
+export function rejectCallable(context, functionName, code) {
+  return answerCallable(context, functionName, { status: 400, json: buildCallableError(code) });
+}
+
 export function restartApp({ page }) {
   return page.reload({ timeout: RELOAD_TIMEOUT_MS });
 }
