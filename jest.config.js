@@ -4,6 +4,7 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
   '@?expo',
   '@react-navigation',
   'standard-navigation',
+  '@firebase/firestore',
   '@reduxjs',
   'react-redux',
   'immer',
@@ -28,6 +29,7 @@ function createAppProject(directory, platform, projectSetupFile) {
     preset: `jest-expo/${platform}`,
     roots: [`<rootDir>/test/${directory}`],
     testEnvironment: '<rootDir>/test/support/setup/AppEnvironment.js',
+    resolver: '<rootDir>/test/support/setup/appResolver.js',
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join('|')})`],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: [

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { cleanupAsync } from '@testing-library/react-native';
 import { deleteApp } from 'firebase/app';
 import { inMemoryPersistence, signInWithCustomToken } from 'firebase/auth';
-import { setLogLevel, terminate } from 'firebase/firestore';
+import { doc, getDocFromServer, setLogLevel, terminate } from 'firebase/firestore';
 
 import { createEmulatorClient } from '../../dev/app/emulatorClient';
 import { LOOPBACK_HOST } from '../../dev/emulators';
@@ -26,9 +26,16 @@ export async function createTestClient(userId) {
   return client;
 }
 
+// The emulator keeps serving the listeners of a closed channel, which slows later writes. Requests
+// are handled in order, so a read settles after the earlier unsubscriptions. Offline it rejects.
+async function waitForUnsubscriptions(firestore) {
+  await Promise.allSettled([getDocFromServer(doc(firestore, 'teams/missing'))]);
+}
+
 export async function closeTestClients() {
   await cleanupAsync();
   for (const client of openClients.splice(0)) {
+    await waitForUnsubscriptions(client.firestore);
     await terminate(client.firestore);
     await deleteApp(client.auth.app);
   }
