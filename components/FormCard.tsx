@@ -1,4 +1,3 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,9 +6,11 @@ import { OUTCOME_COLORS, RADIUS, SPACING } from '../constants/theme';
 import type { Match } from '../domain/tournament/match';
 import { listTeamResults, type TeamResult } from '../domain/tournament/teamResults';
 import { useControlColor } from '../hooks/useControlColor';
+import { usePushScreen } from '../hooks/usePushScreen';
 import { useAppSelector } from '../hooks/useStore';
 import { useTeamName } from '../hooks/useTeamName';
-import { selectMatches } from '../store/tournament';
+import { formatResultScore } from '../lib/i18n/matchLabels';
+import { selectMatch, selectMatches } from '../store/tournament';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { Divider } from './Divider';
@@ -18,12 +19,15 @@ import { SpringPressable } from './SpringPressable';
 
 const MAX_RESULT_COUNT = 5;
 
-function ResultChip({ result }: { result: TeamResult }): ReactElement {
+function ResultChip({ result }: { result: TeamResult }): ReactElement | null {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const pushScreen = usePushScreen();
   const backgroundColor = useControlColor();
   const opponent = useTeamName(result.opponentId);
-  const score = `${result.goalsFor}–${result.goalsAgainst}`;
+  const match = useAppSelector((state) => selectMatch(state, result.matchId));
+  if (!match) return null;
+
+  const score = formatResultScore(match, result, t);
   return (
     <SpringPressable
       aria-label={t('common.form.result', {
@@ -32,9 +36,7 @@ function ResultChip({ result }: { result: TeamResult }): ReactElement {
         score,
       })}
       hitSlop={SPACING.xs}
-      onPress={() =>
-        navigation.dispatch(StackActions.push('MatchDetail', { matchId: result.matchId }))
-      }
+      onPress={() => pushScreen('MatchDetail', { matchId: result.matchId })}
       style={[styles.chip, { backgroundColor }]}
     >
       <AppText variant="label" color={OUTCOME_COLORS[result.outcome]}>

@@ -1,6 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 
 import { ConnectionBanner } from '../../components/ConnectionBanner';
 import { NotFoundScreen } from '../../components/NotFoundScreen';
@@ -9,6 +9,7 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { SegmentedControl, type Option } from '../../components/SegmentedControl';
 import { SPACING } from '../../constants/theme';
 import type { Match } from '../../domain/tournament/match';
+import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import { useAppSelector } from '../../hooks/useStore';
 import { useTheme } from '../../hooks/useTheme';
 import { selectMatch } from '../../store/tournament';
@@ -29,6 +30,9 @@ interface MatchDetailProps {
 function MatchDetail({ match, requestedTab, onSelectTab }: MatchDetailProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const scrollOffsetRef = useRef(0);
+  const scoreCardSize = useMeasuredSize();
   const [isCollapsed, setIsCollapsed] = useState(false);
   const tabs: Option<MatchDetailTab>[] = [
     {
@@ -41,6 +45,14 @@ function MatchDetail({ match, requestedTab, onSelectTab }: MatchDetailProps): Re
   ];
   const tab = tabs.find(({ value }) => value === requestedTab)?.value ?? 'overview';
 
+  function selectTab(newTab: MatchDetailTab): void {
+    // The tabs share one scroll view, so the new content would otherwise open partway down.
+    if (scrollOffsetRef.current > scoreCardSize.height) {
+      scrollViewRef.current?.scrollTo({ y: scoreCardSize.height, animated: false });
+    }
+    onSelectTab(newTab);
+  }
+
   return (
     <Screen
       header={
@@ -51,16 +63,20 @@ function MatchDetail({ match, requestedTab, onSelectTab }: MatchDetailProps): Re
       }
     >
       <ScrollContent
+        ref={scrollViewRef}
         stickyHeaderIndices={[1]}
         scrollEventThrottle={32}
-        onScroll={({ nativeEvent }) =>
-          setIsCollapsed(nativeEvent.contentOffset.y > COLLAPSE_OFFSET)
-        }
+        onScroll={({ nativeEvent: { contentOffset } }) => {
+          scrollOffsetRef.current = contentOffset.y;
+          setIsCollapsed(contentOffset.y > COLLAPSE_OFFSET);
+        }}
         contentContainerStyle={styles.content}
       >
-        <MatchScoreCard match={match} />
+        <View onLayout={scoreCardSize.onLayout}>
+          <MatchScoreCard match={match} />
+        </View>
         <View style={[styles.tabs, { backgroundColor: colors.background }]}>
-          <SegmentedControl options={tabs} selectedValue={tab} onSelect={onSelectTab} />
+          <SegmentedControl options={tabs} selectedValue={tab} onSelect={selectTab} />
         </View>
         <View style={styles.tabContent}>
           <MatchTabContent match={match} tab={tab} />

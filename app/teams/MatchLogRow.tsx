@@ -8,13 +8,12 @@ import { EventIcon } from '../../components/EventIcon';
 import { Flag } from '../../components/Flag';
 import { ListRow } from '../../components/ListRow';
 import { OUTCOME_COLORS, SPACING } from '../../constants/theme';
-import { formatScore } from '../../domain/tournament/match';
 import type { MatchEvent } from '../../domain/tournament/matchEvent';
 import type { PlayerMatchLogEntry } from '../../domain/tournament/player';
 import { getTeamResult } from '../../domain/tournament/teamResults';
 import { useAppSelector } from '../../hooks/useStore';
 import { useTeamName } from '../../hooks/useTeamName';
-import { formatShortStageLabel } from '../../lib/i18n/matchLabels';
+import { formatResultScore, formatShortStageLabel } from '../../lib/i18n/matchLabels';
 import { describePlayerTotals } from '../../lib/i18n/playerTotals';
 import { selectMatch } from '../../store/tournament';
 
@@ -38,8 +37,7 @@ export function MatchLogRow({ entry, teamId }: MatchLogRowProps): ReactElement |
   if (!result) return null;
 
   const { outcome } = result;
-  const goals = formatScore({ home: result.goalsFor, away: result.goalsAgainst });
-  const score = match.shootoutScore ? t('teams.player.shootoutResult', { score: goals }) : goals;
+  const score = formatResultScore(match, result, t);
   const details = [
     formatShortStageLabel(match, t),
     t('common.duration.minutes', { minutes: entry.minutes }),

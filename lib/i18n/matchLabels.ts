@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 import { parseSlot } from '../../domain/bracket/slot';
 import { formatScore, type Match } from '../../domain/tournament/match';
 import { formatMatchMinute } from '../../domain/tournament/matchEvent';
+import type { TeamResult } from '../../domain/tournament/teamResults';
 
 /** `Group C` or `Quarter-final`. */
 export function formatStageLabel({ stage, group }: Match, t: TFunction): string {
@@ -30,6 +31,12 @@ export function formatSlotLabel(slotCode: string, t: TFunction): string {
     case 'LOSER':
       return t('common.slots.matchLoser', { number: slot.matchNumber });
   }
+}
+
+/** The score of `match` from one team's side: `2–1`, or `1–1 (pens)` after a shoot-out. */
+export function formatResultScore(match: Match, result: TeamResult, t: TFunction): string {
+  const score = formatScore({ home: result.goalsFor, away: result.goalsAgainst });
+  return match.shootoutScore ? t('common.form.shootoutScore', { score }) : score;
 }
 
 function formatLiveStatus(match: Match, t: TFunction): string {

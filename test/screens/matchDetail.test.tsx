@@ -1,6 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getFirestore } from 'firebase-admin/firestore';
+import { ScrollView } from 'react-native';
 
+import scheduleSnapshot from '../../data/snapshots/schedule.json';
 import { buildTournamentAt } from '../../dev/replay/buildTournamentAt';
 import { getMatchDocuments } from '../support/realMatches';
 import { renderApp, restartApp } from '../support/renderApp';
@@ -85,11 +87,28 @@ describe('the lineups', () => {
     expect(await screen.findByText(/Inter Miami/)).toBeOnTheScreen();
   });
 
+  it('read out the goal of a substitute', async () => {
+    await openFinishedMatch('M104', 'lineups');
+
+    expect(await screen.findByLabelText(/^Ferran Torres/)).toHaveAccessibleName(/Goal$/);
+  });
+
   it('name the coach', async () => {
     await openFinishedMatch('M104', 'lineups');
 
     expect(await screen.findByText('Lionel Scaloni')).toBeOnTheScreen();
   });
+});
+
+it('scrolls back to the start of a tab that is selected further down', async () => {
+  await renderApp({ path: 'match/M104' });
+  const score = screen.getByText('1 – 0');
+  fireEvent(score, 'layout', { nativeEvent: { layout: { width: 358, height: 200 } } });
+  fireEvent.scroll(score, { nativeEvent: { contentOffset: { y: 900 } } });
+
+  fireEvent.press(screen.getByRole('tab', { name: 'Stats' }));
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 200, animated: false });
 });
 
 it('compares the team statistics', async () => {
@@ -102,6 +121,47 @@ it('shows the form of a team before kickoff', async () => {
   await renderApp({ path: 'match/M053', snapshot: buildTournamentAt('2026-06-24T22:36Z') });
 
   expect(screen.getByRole('button', { name: 'Win against South Africa, 2–0' })).toBeOnTheScreen();
+});
+
+it('shows the group table that decides an undecided team', async () => {
+  await renderApp({ path: 'match/M079', snapshot: scheduleSnapshot });
+
+  expect(screen.getByRole('heading', { name: 'Group A' })).toBeOnTheScreen();
+});
+
+it('lists only the match that decides the undecided team', async () => {
+  await renderApp({ path: 'match/M090', snapshot: buildTournamentAt('2026-06-29T22:15Z') });
+
+  expect(screen.getByRole('button', { name: /Round of 32$/ })).toHaveAccessibleName(
+    /^Netherlands v Morocco/,
+  );
+});
+
+it('marks a shoot-out in the form of a team', async () => {
+  await renderApp({ path: 'match/M089', snapshot: buildTournamentAt('2026-07-03T12:00Z') });
+
+  expect(screen.getByLabelText('Win against Germany, 1–1 (pens)')).toBeOnTheScreen();
+});
+
+it('shows the kickoff of a finished match that was never opened online', async () => {
+  await renderApp({ path: 'match/M104', isOnline: false });
+
+  expect(screen.getByText('Kickoff at 19:00, your time')).toBeOnTheScreen();
+});
+
+it.each([
+  ['lineups', 'No lineups'],
+  ['stats', 'No stats'],
+])('does not promise the missing %s of a finished match', async (tab, expectedTitle) => {
+  await renderApp({ path: `match/M104?tab=${tab}` });
+
+  expect(await screen.findByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
+});
+
+it('names the host city in the app’s language', async () => {
+  await renderApp({ path: 'match/M001', snapshot: scheduleSnapshot, settings: { language: 'pt' } });
+
+  expect(screen.getByText('Cidade do México')).toBeOnTheScreen();
 });
 
 it.each(['M999', 'constructor'])('reports the unknown match id %s', async (matchId) => {

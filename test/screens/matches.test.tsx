@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { renderApp } from '../support/renderApp';
 
@@ -21,6 +21,14 @@ it('selects a pressed date', () => {
   fireEvent.press(screen.getByRole('button', { name: 'Thursday 11 June' }));
 
   expect(screen.getByRole('button', { name: 'Thursday 11 June' })).toBeSelected();
+});
+
+it('returns to the current day when its tab is pressed again', async () => {
+  fireEvent.press(screen.getByRole('button', { name: 'Thursday 11 June' }));
+
+  fireEvent.press(screen.getByRole('tab', { name: 'Matches' }));
+
+  await waitFor(() => expect(screen.getByLabelText('Sunday 19 July')).toBeSelected());
 });
 
 it('filters by stage', () => {

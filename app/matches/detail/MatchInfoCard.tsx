@@ -4,14 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { Icon, type IconName } from '../../../components/Icon';
 import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
+import { translateCity } from '../../../domain/cityNames';
 import type { Match } from '../../../domain/tournament/match';
 import type { MatchDetails } from '../../../domain/tournament/matchDetails';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useAppSelector } from '../../../hooks/useStore';
+import { selectLanguage } from '../../../store/settings';
 
 interface InfoRowProps {
   icon: IconName;
   value: string;
-  caption: string;
+  caption?: string;
 }
 
 function InfoRow({ icon, value, caption }: InfoRowProps): ReactElement {
@@ -28,16 +31,22 @@ interface MatchInfoCardProps {
 export function MatchInfoCard({ match, details }: MatchInfoCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatLongDate, formatTime, formatNumber } = useFormatters();
+  const city = translateCity(match.city, useAppSelector(selectLanguage));
   const referee = details?.referee ?? null;
   const attendance = details?.attendance ?? null;
-  const kickoff = match.isKickoffConfirmed
-    ? `${formatLongDate(match.kickoffUtc)} · ${formatTime(match.kickoffUtc)}`
-    : t('matches.info.kickoffUnconfirmed');
 
   return (
     <ListCard>
-      <InfoRow icon="calendar-outline" value={kickoff} caption={t('matches.info.kickoff')} />
-      <InfoRow icon="location-outline" value={match.venue} caption={match.city} />
+      {match.isKickoffConfirmed ? (
+        <InfoRow
+          icon="calendar-outline"
+          value={formatLongDate(match.kickoffUtc)}
+          caption={t('matches.info.kickoff', { time: formatTime(match.kickoffUtc) })}
+        />
+      ) : (
+        <InfoRow icon="calendar-outline" value={t('matches.info.kickoffUnconfirmed')} />
+      )}
+      <InfoRow icon="location-outline" value={match.venue} caption={city} />
       {referee !== null && (
         <InfoRow icon="stopwatch-outline" value={referee} caption={t('matches.info.referee')} />
       )}

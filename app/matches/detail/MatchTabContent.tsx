@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 
 import { ErrorState } from '../../../components/ErrorState';
-import { FormCard } from '../../../components/FormCard';
-import { GroupTable } from '../../../components/GroupTable';
 import { ListSkeleton } from '../../../components/Skeleton';
 import type { Match } from '../../../domain/tournament/match';
 import type { MatchDetailTab } from '../../navigation/routes';
@@ -12,6 +10,7 @@ import { StatsTab } from '../stats/StatsTab';
 import { ShootoutCard } from '../timeline/ShootoutCard';
 import { TimelineCard } from '../timeline/TimelineCard';
 import { MatchInfoCard } from './MatchInfoCard';
+import { MatchPreview } from './MatchPreview';
 import { useMatchContent } from './useMatchContent';
 
 interface MatchTabContentProps {
@@ -25,18 +24,22 @@ export function MatchTabContent({ match, tab }: MatchTabContentProps): ReactElem
 
   if (tab === 'pools') return <MatchPoolsTab match={match} />;
   if (tab === 'overview' && match.startedAt === null) {
-    const teamIds = [match.homeTeamId, match.awayTeamId].filter((teamId) => teamId !== null);
     return (
       <>
-        <FormCard match={match} />
-        {match.group !== null && <GroupTable group={match.group} highlightedTeamIds={teamIds} />}
+        <MatchPreview match={match} />
         <MatchInfoCard match={match} details={details} />
       </>
     );
   }
 
-  if (!content)
-    return errorCode ? <ErrorState errorCode={errorCode} onRetry={retry} /> : <ListSkeleton />;
+  if (!content) {
+    return (
+      <>
+        {errorCode ? <ErrorState errorCode={errorCode} onRetry={retry} /> : <ListSkeleton />}
+        {tab === 'overview' && <MatchInfoCard match={match} details={null} />}
+      </>
+    );
+  }
   if (tab === 'lineups') return <LineupsTab match={match} content={content} />;
   if (tab === 'stats') return <StatsTab match={match} content={content} />;
   return (

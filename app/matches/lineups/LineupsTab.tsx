@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../../components/AppText';
 import { EmptyState } from '../../../components/EmptyState';
-import { getTeamId, SIDES, type Match } from '../../../domain/tournament/match';
+import { getTeamId, isMatchUpcoming, SIDES, type Match } from '../../../domain/tournament/match';
 import type { MatchContent } from '../../../store/matchContent';
 import { Bench } from './Bench';
 import { Pitch } from './Pitch';
@@ -17,11 +17,12 @@ export function LineupsTab({ match, content: { details, events } }: LineupsTabPr
   const { t } = useTranslation();
   const lineups = details?.lineups;
   if (!lineups) {
+    const reason = isMatchUpcoming(match) ? 'pending' : 'unavailable';
     return (
       <EmptyState
         illustration="shirt"
-        title={t('matches.lineups.empty.title')}
-        message={t('matches.lineups.empty.message')}
+        title={t(`matches.lineups.${reason}.title`)}
+        message={t(`matches.lineups.${reason}.message`)}
       />
     );
   }

@@ -1,4 +1,5 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useImperativeHandle, useRef, useState, type ReactElement } from 'react';
 import {
   FlatList,
   StyleSheet,
@@ -45,6 +46,11 @@ export function MatchDayList({ days, todayStart }: MatchDayListProps): ReactElem
     setSelectedIndex(index);
     listRef.current?.scrollToIndex({ index, animated: false });
   }
+
+  // A press on the selected tab returns to today.
+  const tabPressTargetRef = useRef<{ scrollToTop(): void }>(null);
+  useImperativeHandle(tabPressTargetRef, () => ({ scrollToTop: () => scrollToDay(initialIndex) }));
+  useScrollToTop(tabPressTargetRef);
 
   function selectTopDay({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;

@@ -5,7 +5,12 @@ import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { StatComparison, TeamStatComparison } from '../../../components/StatComparison';
-import { isMatchInPlay, type Match, type Side } from '../../../domain/tournament/match';
+import {
+  isMatchInPlay,
+  isMatchUpcoming,
+  type Match,
+  type Side,
+} from '../../../domain/tournament/match';
 import type { TeamStats } from '../../../domain/tournament/matchDetails';
 import type { MatchEvent } from '../../../domain/tournament/matchEvent';
 import type { MatchContent } from '../../../store/matchContent';
@@ -74,11 +79,12 @@ export function StatsTab({ match, content: { details, events } }: StatsTabProps)
   const { t } = useTranslation();
   const teamStats = details?.teamStats;
   if (!teamStats) {
+    const reason = isMatchUpcoming(match) ? 'pending' : 'unavailable';
     return (
       <EmptyState
         illustration="chart"
-        title={t('matches.stats.empty.title')}
-        message={t('matches.stats.empty.message')}
+        title={t(`matches.stats.${reason}.title`)}
+        message={t(`matches.stats.${reason}.message`)}
       />
     );
   }

@@ -62,11 +62,11 @@ export const common = {
     FINAL: 'Final',
   },
   slots: {
-    groupWinner: 'Winner Group {{group}}',
-    groupRunnerUp: 'Runner-up Group {{group}}',
+    groupWinner: 'Winner Group\u00a0{{group}}',
+    groupRunnerUp: 'Runner-up Group\u00a0{{group}}',
     thirdPlace: '3rd of {{groups}}',
-    matchWinner: 'Winner Match {{number}}',
-    matchLoser: 'Loser Match {{number}}',
+    matchWinner: 'Winner Match\u00a0{{number}}',
+    matchLoser: 'Loser Match\u00a0{{number}}',
   },
   status: {
     halfTime: 'Half-time',
@@ -102,6 +102,7 @@ export const common = {
     title: 'Form in this tournament',
     firstMatch: 'First match of the tournament',
     result: '{{result}} against {{opponent}}, {{score}}',
+    shootoutScore: '{{score}} (pens)',
   },
   discard: {
     title: 'Discard your changes?',

@@ -19,7 +19,7 @@ export const errors = {
   INVITE_CODE_NOT_FOUND: 'Code not found',
   POOL_FULL: 'Pool is full',
   POOL_LIMIT_REACHED: 'You are already in 20 pools. Leave one to make room.',
-  POOL_NOT_FOUND: 'This pool no longer exists, or you are not in it.',
+  POOL_NOT_FOUND: 'This pool no longer exists, or you are not one of its members.',
   REMOVED_FROM_POOL: 'You were removed from this pool. Ask its owner for a new code.',
   QUESTION_LIMIT_REACHED: 'You have used all of today’s questions.',
   ASSISTANT_UNAVAILABLE: 'The assistant is not available right now.',

@@ -22,6 +22,7 @@ export const matches = {
   askAi: 'Ask AI',
   askAiAboutMatch: 'Ask AI about this match',
   regulationScoreAndVenue: '90 minutes: {{score}} · {{venue}}',
+  sourceMatches: 'Decided by',
   goalOverlay: 'GOAL!',
   goalFor: 'Goal for {{team}}',
   ownGoalMinute: '{{minute}} (OG)',
@@ -33,7 +34,7 @@ export const matches = {
     stats: 'Stats',
   },
   info: {
-    kickoff: 'Kickoff, your time',
+    kickoff: 'Kickoff at {{time}}, your time',
     kickoffUnconfirmed: 'New date to be confirmed',
     referee: 'Referee',
     attendance: 'Attendance',
@@ -73,9 +74,13 @@ export const matches = {
     bench: 'Bench · {{team}}',
     coach: 'Coach',
     cameOn: '{{position}} · On at {{minute}}',
-    empty: {
+    pending: {
       title: 'Lineups aren’t out yet',
       message: 'Check back shortly before kickoff.',
+    },
+    unavailable: {
+      title: 'No lineups',
+      message: 'None have been reported for this match.',
     },
   },
   stats: {
@@ -91,9 +96,13 @@ export const matches = {
       title: 'Without the ball',
       note: 'Percentages are shares of each team’s play without the ball.',
     },
-    empty: {
+    pending: {
       title: 'No stats yet',
       message: 'Come back once the match is under way.',
+    },
+    unavailable: {
+      title: 'No stats',
+      message: 'None have been reported for this match.',
     },
   },
 };

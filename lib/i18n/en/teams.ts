@@ -72,6 +72,5 @@ export const teams = {
     topSpeed: 'Top speed',
     emptyTitle: 'No appearances',
     emptyMessage: '{{name}} has not played in a finished match of this tournament.',
-    shootoutResult: '{{score}} (pens)',
   },
 };

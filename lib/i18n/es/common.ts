@@ -64,11 +64,11 @@ export const common: typeof english = {
     FINAL: 'Final',
   },
   slots: {
-    groupWinner: '1.º del Grupo {{group}}',
-    groupRunnerUp: '2.º del Grupo {{group}}',
+    groupWinner: '1.º del Grupo\u00a0{{group}}',
+    groupRunnerUp: '2.º del Grupo\u00a0{{group}}',
     thirdPlace: '3.º de {{groups}}',
-    matchWinner: 'Ganador Partido {{number}}',
-    matchLoser: 'Perdedor Partido {{number}}',
+    matchWinner: 'Ganador Partido\u00a0{{number}}',
+    matchLoser: 'Perdedor Partido\u00a0{{number}}',
   },
   status: {
     halfTime: 'Descanso',
@@ -104,10 +104,11 @@ export const common: typeof english = {
     title: 'Racha en el torneo',
     firstMatch: 'Debut en el torneo',
     result: '{{result}} contra {{opponent}}, {{score}}',
+    shootoutScore: '{{score}} (pen.)',
   },
   discard: {
     title: '¿Descartar los cambios?',
-    message: 'Lo que escribiste no se ha guardado.',
+    message: 'Lo que escribiste no se guardó.',
     confirm: 'Descartar',
   },
   teamStats: {

@@ -12,7 +12,7 @@ export const errors: typeof english = {
   SIGN_IN_TIMEOUT: 'El inicio de sesión tardó demasiado. Inténtalo de nuevo.',
   SIGN_IN_LINK_INVALID:
     'Este enlace solo funciona en el teléfono que lo pidió. Escribe allí el código o pide un enlace nuevo.',
-  SIGN_IN_LINK_EXPIRED: 'Este enlace ha caducado. Pide uno nuevo.',
+  SIGN_IN_LINK_EXPIRED: 'Este enlace venció. Pide uno nuevo.',
   SIGN_IN_LINK_USED: 'Este enlace ya se usó. Pide uno nuevo.',
   SIGN_IN_CODE_INCORRECT: 'El código no es correcto. Revisa el correo e inténtalo de nuevo.',
   SIGN_IN_ATTEMPTS_EXHAUSTED: 'Demasiados códigos incorrectos. Pide un correo nuevo.',
@@ -20,10 +20,10 @@ export const errors: typeof english = {
   MAIL_UNAVAILABLE: 'No pudimos enviar el correo. Inténtalo en un momento.',
   INVITE_CODE_NOT_FOUND: 'Código no encontrado',
   POOL_FULL: 'La quiniela está llena',
-  POOL_LIMIT_REACHED: 'Ya estás en 20 quinielas. Sal de una para hacer sitio.',
+  POOL_LIMIT_REACHED: 'Ya estás en 20 quinielas. Sal de una para hacer espacio.',
   POOL_NOT_FOUND: 'Esta quiniela ya no existe o no participas en ella.',
   REMOVED_FROM_POOL: 'Te quitaron de esta quiniela. Pide un código nuevo a quien la administra.',
-  QUESTION_LIMIT_REACHED: 'Has usado todas las preguntas de hoy.',
+  QUESTION_LIMIT_REACHED: 'Usaste todas las preguntas de hoy.',
   ASSISTANT_UNAVAILABLE: 'El asistente no está disponible ahora.',
   ASSISTANT_FAILED:
     'El asistente no pudo responder. Inténtalo de nuevo; esta pregunta no se contó.',

@@ -24,6 +24,7 @@ export const matches: typeof english = {
   askAi: 'Preguntar',
   askAiAboutMatch: 'Preguntar a la IA sobre este partido',
   regulationScoreAndVenue: '90 minutos: {{score}} · {{venue}}',
+  sourceMatches: 'Depende de',
   goalOverlay: '¡GOL!',
   goalFor: 'Gol de {{team}}',
   ownGoalMinute: '{{minute}} (a.g.)',
@@ -35,10 +36,10 @@ export const matches: typeof english = {
     stats: 'Datos',
   },
   info: {
-    kickoff: 'Inicio, en tu hora',
+    kickoff: 'Inicio a las {{time}}, en tu horario',
     kickoffUnconfirmed: 'Nueva fecha por confirmar',
     referee: 'Arbitraje',
-    attendance: 'Asistencia',
+    attendance: 'Espectadores',
   },
   events: {
     GOAL: 'Gol',
@@ -76,9 +77,13 @@ export const matches: typeof english = {
     bench: 'Suplentes · {{team}}',
     coach: 'Técnico',
     cameOn: '{{position}} · Entró al {{minute}}',
-    empty: {
+    pending: {
       title: 'Aún no hay alineaciones',
       message: 'Vuelve poco antes del inicio del partido.',
+    },
+    unavailable: {
+      title: 'Sin alineaciones',
+      message: 'No recibimos las alineaciones de este partido.',
     },
   },
   stats: {
@@ -94,9 +99,13 @@ export const matches: typeof english = {
       title: 'Sin el balón',
       note: 'Los porcentajes se refieren al juego de cada selección sin el balón.',
     },
-    empty: {
+    pending: {
       title: 'Aún no hay datos',
       message: 'Vuelve cuando ruede el balón.',
+    },
+    unavailable: {
+      title: 'Sin datos',
+      message: 'No recibimos los datos de este partido.',
     },
   },
 };

@@ -9,7 +9,7 @@ export const errors: typeof english = {
   NOT_FOUND: 'Não encontramos o que você procurava.',
   RATE_LIMITED: 'Muitas tentativas. Tente de novo mais tarde.',
   SIGN_IN_FAILED: 'Não foi possível entrar. Tente de novo.',
-  SIGN_IN_TIMEOUT: 'A entrada demorou demais. Tente de novo.',
+  SIGN_IN_TIMEOUT: 'O login demorou demais. Tente de novo.',
   SIGN_IN_LINK_INVALID:
     'Este link só funciona no celular que o pediu. Digite o código nele ou peça um novo link.',
   SIGN_IN_LINK_EXPIRED: 'Este link expirou. Peça um novo.',

@@ -24,6 +24,7 @@ export const matches: typeof english = {
   askAi: 'Perguntar',
   askAiAboutMatch: 'Perguntar à IA sobre este jogo',
   regulationScoreAndVenue: '90 minutos: {{score}} · {{venue}}',
+  sourceMatches: 'Depende de',
   goalOverlay: 'GOL!',
   goalFor: 'Gol: {{team}}',
   ownGoalMinute: '{{minute}} (contra)',
@@ -35,7 +36,7 @@ export const matches: typeof english = {
     stats: 'Números',
   },
   info: {
-    kickoff: 'Início, no seu horário',
+    kickoff: 'Início às {{time}}, no seu horário',
     kickoffUnconfirmed: 'Nova data a confirmar',
     referee: 'Arbitragem',
     attendance: 'Público',
@@ -76,9 +77,13 @@ export const matches: typeof english = {
     bench: 'Banco · {{team}}',
     coach: 'Técnico',
     cameOn: '{{position}} · Entrou aos {{minute}}',
-    empty: {
+    pending: {
       title: 'As escalações ainda não saíram',
       message: 'Volte pouco antes do início do jogo.',
+    },
+    unavailable: {
+      title: 'Sem escalações',
+      message: 'Não recebemos as escalações deste jogo.',
     },
   },
   stats: {
@@ -94,9 +99,13 @@ export const matches: typeof english = {
       title: 'Sem a bola',
       note: 'Os percentuais se referem ao jogo de cada seleção sem a bola.',
     },
-    empty: {
+    pending: {
       title: 'Ainda sem números',
       message: 'Volte quando a bola rolar.',
+    },
+    unavailable: {
+      title: 'Sem números',
+      message: 'Não recebemos os números deste jogo.',
     },
   },
 };

@@ -8,7 +8,7 @@ export const teams: typeof english = {
   },
   groupPosition: '{{rank}} no Grupo {{group}}',
   groupPoints: 'Pts no grupo',
-  scored: 'Gols pró',
+  scored: 'Marcados',
   conceded: 'Sofridos',
   worldRanking: 'Ranking',
   coach: 'Técnico: {{name}}',
@@ -19,29 +19,28 @@ export const teams: typeof english = {
   scorers: 'Artilheiros',
   finishes: {
     CHAMPION: 'Seleção campeã',
-    RUNNER_UP: 'Vice-campeã',
+    RUNNER_UP: 'Seleção vice-campeã',
     THIRD_PLACE: 'Terminou em terceiro',
     FOURTH_PLACE: 'Terminou em quarto',
-    SF: 'Eliminada na semifinal',
-    QF: 'Eliminada nas quartas de final',
-    R16: 'Eliminada nas oitavas de final',
-    R32: 'Eliminada nos 16 avos de final',
-    GROUP: 'Eliminada na fase de grupos',
+    SF: 'Caiu na semifinal',
+    QF: 'Caiu nas quartas de final',
+    R16: 'Caiu nas oitavas de final',
+    R32: 'Caiu nos 16 avos de final',
+    GROUP: 'Caiu na fase de grupos',
   },
   noMoreMatches: 'Sem mais jogos',
   nextMatchUnknown: 'Nenhum jogo marcado',
   awaitingResults: 'Aguardando outros resultados',
   scenarios: {
-    title: '{{team}}: o que precisa',
+    title: '{{team}}: do que precisa',
     summaries: {
       anyResult:
-        'A vaga entre os dois primeiros está garantida, seja qual for o resultado contra {{opponent}}.',
-      draw: 'Um empate contra {{opponent}} garante a vaga entre os dois primeiros.',
-      win: 'Uma vitória contra {{opponent}} garante a vaga entre os dois primeiros.',
-      uncertain:
-        'Mesmo uma vitória contra {{opponent}} pode não bastar para ficar entre os dois primeiros.',
+        'Adversário: {{opponent}}. A vaga entre os dois primeiros está garantida com qualquer resultado.',
+      draw: 'Adversário: {{opponent}}. Um empate garante a vaga entre os dois primeiros.',
+      win: 'Adversário: {{opponent}}. Uma vitória garante a vaga entre os dois primeiros.',
+      uncertain: 'Adversário: {{opponent}}. Nem a vitória garante a vaga entre os dois primeiros.',
       impossible:
-        'Não dá mais para ficar entre os dois primeiros, nem com vitória contra {{opponent}}.',
+        'Adversário: {{opponent}}. Não dá mais para ficar entre os dois primeiros, nem com vitória.',
     },
     verdicts: {
       CERTAIN: '1º ou 2º',
@@ -77,6 +76,5 @@ export const teams: typeof english = {
     topSpeed: 'Velocidade máx.',
     emptyTitle: 'Nenhum jogo disputado',
     emptyMessage: '{{name}} não atuou em nenhum jogo encerrado deste torneio.',
-    shootoutResult: '{{score}} (pên.)',
   },
 };

@@ -21,11 +21,11 @@ it('shows added time in the status of a live match', () => {
 });
 
 it.each([
-  ['1A', 'Winner Group A'],
-  ['2B', 'Runner-up Group B'],
+  ['1A', 'Winner Group\u00a0A'],
+  ['2B', 'Runner-up Group\u00a0B'],
   ['3ABCDF', '3rd of A/B/C/D/F'],
-  ['W74', 'Winner Match 74'],
-  ['L101', 'Loser Match 101'],
+  ['W74', 'Winner Match\u00a074'],
+  ['L101', 'Loser Match\u00a0101'],
 ])('describes the slot %s as %j', (slot, expected) => {
   expect(formatSlotLabel(slot, t)).toBe(expected);
 });

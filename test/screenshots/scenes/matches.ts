@@ -1,4 +1,4 @@
-import { goOffline, pressButton } from '../sceneSteps';
+import { goOffline, pressButton, restartApp } from '../sceneSteps';
 
 async function scrollDown(page, distance) {
   await page.mouse.move(160, 400);
@@ -8,6 +8,20 @@ async function scrollDown(page, distance) {
 async function selectFilter(page, chipLabel, optionLabel) {
   await page.getByRole('button', { name: chipLabel, exact: true }).click();
   await page.getByRole('radio', { name: optionLabel, exact: true }).click();
+}
+
+/** Gives cached matches a status that the real tournament never had. */
+async function restartWithUnplayedMatches({ page }) {
+  await page.waitForFunction("localStorage['noventa.matches']");
+  await page.addInitScript(() => {
+    const entry = JSON.parse(localStorage['noventa.matches']);
+    const { M053, M054 } = entry.value.documentsById;
+    Object.assign(M053, { status: 'POSTPONED', isKickoffConfirmed: false });
+    Object.assign(M054, { status: 'CANCELLED' });
+    localStorage['noventa.matches'] = JSON.stringify(entry);
+  });
+  await restartApp({ page });
+  await page.getByRole('tab').first().waitFor();
 }
 
 export const scenes = [
@@ -50,6 +64,7 @@ export const scenes = [
     path: 'matches',
     prepare: (context) => pressButton(context, 'matches.filter.following'),
   },
+  { name: 'matches-unplayed', path: 'matches', prepare: restartWithUnplayedMatches },
   { name: 'matches-before-kickoff', path: 'matches', startTime: 'before-kickoff' },
   { name: 'matches-knockout', path: 'matches', startTime: 'knockout' },
   { name: 'matches-after-final', path: 'matches', startTime: 'after-final' },
@@ -68,12 +83,26 @@ export const scenes = [
   { name: 'match-no-lineups', path: 'match/M060?tab=lineups' },
   { name: 'match-no-stats', path: 'match/M060?tab=stats' },
   { name: 'match-undecided', path: 'match/M079' },
+  { name: 'match-undecided-later-round', path: 'match/M090' },
+  { name: 'match-postponed', path: 'match/M053', prepare: restartWithUnplayedMatches },
+  { name: 'match-cancelled', path: 'match/M054?tab=lineups', prepare: restartWithUnplayedMatches },
   { name: 'match-loading', path: 'match/M001?tab=lineups', isFirestoreBlocked: true },
   {
     name: 'match-offline',
     path: 'match/M001?tab=lineups',
     isFirestoreBlocked: true,
     prepare: goOffline,
+  },
+  {
+    name: 'match-offline-timeline',
+    path: 'team/MEX',
+    async prepare({ page }) {
+      const resultRow = page.getByRole('button', { name: /xico 2, .+ 0,/ });
+      await resultRow.waitFor();
+      await goOffline({ page });
+      await page.getByRole('alert').waitFor();
+      await resultRow.click();
+    },
   },
   { name: 'match-not-found', path: 'match/M999' },
   { name: 'match-opening', path: 'match/M001', startTime: 'before-kickoff' },
