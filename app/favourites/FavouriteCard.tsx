@@ -19,6 +19,7 @@ import { useAppSelector } from '../../hooks/useStore';
 import { useTeamName } from '../../hooks/useTeamName';
 import { setFollowNotify } from '../../store/followEditing';
 import { selectMatches, selectPlayer } from '../../store/tournament';
+import { FinishIcon } from '../teams/FinishIcon';
 import { ShirtTile } from '../teams/ShirtTile';
 import { useGroupPositionLabel } from '../teams/useGroupPositionLabel';
 import { useFollowWrite } from './useFollowWrite';
@@ -59,9 +60,12 @@ function NextMatchRow({ teamId }: { teamId: string }): ReactElement {
 
   const finish = getTournamentFinish(matches, teamId);
   return (
-    <AppText variant="footnote" color="textMuted" style={styles.noMatch}>
-      {finish ? t(`teams.finishes.${finish}`) : t('teams.nextMatchUnknown')}
-    </AppText>
+    <View style={styles.finish}>
+      <FinishIcon finish={finish} size={28} />
+      <AppText variant="label" color="textSecondary" style={styles.fill}>
+        {finish ? t(`teams.finishes.${finish}`) : t('teams.nextMatchUnknown')}
+      </AppText>
+    </View>
   );
 }
 
@@ -77,7 +81,7 @@ export function FavouriteCard({ follow, name }: Favourite): ReactElement {
   return (
     <ListCard>
       <View style={styles.header}>
-        <View style={styles.link}>
+        <View style={styles.fill}>
           {player ? <PlayerLink player={player} /> : <TeamLink teamId={follow.teamId} />}
         </View>
         <Icon
@@ -98,6 +102,7 @@ export function FavouriteCard({ follow, name }: Favourite): ReactElement {
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingRight: SPACING.xs },
-  link: { flex: 1 },
-  noMatch: { paddingHorizontal: SPACING.xs, paddingVertical: SPACING.md },
+  fill: { flex: 1 },
+  // Centres the icon under the image, and aligns the text with the name.
+  finish: { flexDirection: 'row', alignItems: 'center', gap: 18, padding: 10 },
 });

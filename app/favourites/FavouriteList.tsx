@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SectionList } from 'react-native';
+import { SectionList, StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '../../components/EmptyState';
 import { CONTENT_STYLE } from '../../components/ScrollContent';
 import { SectionHeader } from '../../components/SectionHeader';
+import { SPACING } from '../../constants/theme';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectFollows } from '../../store/follows';
 import { selectLanguage } from '../../store/settings';
@@ -29,6 +30,10 @@ function useFavourites(): Favourite[] {
     .sort((first, second) => first.name.localeCompare(second.name, language));
 }
 
+function Separator(): ReactElement {
+  return <View style={styles.separator} />;
+}
+
 export function FavouriteList(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -45,7 +50,9 @@ export function FavouriteList(): ReactElement {
       sections={sections.filter(({ data }) => data.length > 0)}
       keyExtractor={({ follow }) => follow.targetId}
       stickySectionHeadersEnabled={false}
-      contentContainerStyle={CONTENT_STYLE}
+      contentContainerStyle={[CONTENT_STYLE, styles.content]}
+      ItemSeparatorComponent={Separator}
+      SectionSeparatorComponent={Separator}
       renderSectionHeader={({ section }) => <SectionHeader title={section.title} />}
       renderItem={({ item }) => <FavouriteCard {...item} />}
       ListEmptyComponent={
@@ -59,3 +66,9 @@ export function FavouriteList(): ReactElement {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // A gap would also follow the empty footer cell of each section.
+  content: { gap: 0 },
+  separator: { height: SPACING.md },
+});

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { GroupTable } from '../../components/GroupTable';
-import { IconTile } from '../../components/IconTile';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { MatchSection } from '../../components/MatchSection';
@@ -12,17 +11,9 @@ import { hasTeam, isMatchInPlay, isMatchUpcoming } from '../../domain/tournament
 import type { Team } from '../../domain/tournament/team';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectMatches, selectPlayers } from '../../store/tournament';
+import { FinishIcon } from './FinishIcon';
 import { PlayerSection } from './PlayerSection';
 import { ScenarioCard } from './ScenarioCard';
-
-function FinishIcon({ finish }: { finish: TournamentFinish | null }): ReactElement {
-  if (finish === null) return <IconTile icon="hourglass" accent="matches" />;
-  if (finish === 'CHAMPION') return <IconTile icon="trophy" accent="pools" />;
-  if (finish === 'RUNNER_UP' || finish === 'THIRD_PLACE') {
-    return <IconTile icon="medal" accent="pools" />;
-  }
-  return <IconTile icon="flag" accent="matches" />;
-}
 
 /** Says why the team has no next match. */
 function FinishCard({ finish }: { finish: TournamentFinish | null }): ReactElement {
