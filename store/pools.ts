@@ -3,6 +3,7 @@ import { shallowEqual } from 'react-redux';
 import * as z from 'zod';
 
 import { GLOBAL_POOL_ID } from '../domain/pools/pool';
+import { hasFinalFinished } from '../domain/pools/predictionSchedule';
 import type { GlobalRankResponse } from '../domain/pools/requests';
 import { MINUTE_MS } from '../domain/time';
 import { getGlobalRank } from '../lib/api/pools';
@@ -10,6 +11,7 @@ import type { CacheFormat } from '../lib/cache';
 import type { AppThunk } from './createStore';
 import type { RootState } from './rootReducer';
 import { clearSession, selectProfile } from './session';
+import { selectMatches } from './tournament';
 
 const GLOBAL_RANK_MAX_AGE_MS = 5 * MINUTE_MS;
 
@@ -93,4 +95,8 @@ export const selectAllPoolIds = createSelector([selectPrivatePoolIds], (privateP
 export function selectFeaturedPoolId(state: RootState): string | null {
   const poolIds = selectPrivatePoolIds(state);
   return poolIds.find((poolId) => poolId === state.pools.lastOpenedPoolId) ?? poolIds[0] ?? null;
+}
+
+export function selectIsTournamentOver(state: RootState): boolean {
+  return hasFinalFinished(selectMatches(state));
 }

@@ -9,10 +9,8 @@ import { IconButton } from '../../components/IconButton';
 import { ListCard } from '../../components/ListCard';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { hasFinalFinished } from '../../domain/pools/predictionSchedule';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { setLastOpenedPoolId } from '../../store/pools';
-import { selectMatches } from '../../store/tournament';
+import { selectIsTournamentOver, setLastOpenedPoolId } from '../../store/pools';
 import type { StackScreenProps } from '../navigation/routes';
 import { InviteCard } from './InviteCard';
 import { LeaderboardImageSheet } from './leaderboard/LeaderboardImageSheet';
@@ -34,7 +32,7 @@ function PoolDetail({ leaderboard, subscription, isNew }: PoolDetailProps): Reac
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const isTournamentOver = useAppSelector((state) => hasFinalFinished(selectMatches(state)));
+  const isTournamentOver = useAppSelector(selectIsTournamentOver);
   const [view, setView] = useState<RankingView>('provisional');
   const [isImageSheetOpen, setIsImageSheetOpen] = useState(false);
 

@@ -156,9 +156,27 @@ describe('the Results view', () => {
     await waitForTournamentSync();
 
     await seedMatch(buildResult(0, 0));
-    await pressButton('See my results');
+    await pressButton('See results');
 
     expect(await findButton(/No prediction$/)).toBeOnTheScreen();
+  });
+
+  it('leads to the steppers while it is empty', async () => {
+    await openPredict({ path: 'predict?view=results' });
+
+    await pressButton('Predict');
+
+    expect(await findButton(ADD_HOME_GOAL)).toBeOnTheScreen();
+  });
+
+  it('promises no next kickoff to a fan who joined after the final', async () => {
+    // The seeded members joined on 1 June.
+    const kickoffUtc = Date.UTC(2026, 4, 1);
+    const final = { ...buildResult(1, 0), stage: 'FINAL', group: null, kickoffUtc };
+
+    await openPredict({ path: 'predict?view=results', matches: [final] });
+
+    expect(await screen.findByText(/^The tournament is over, and there/)).toBeOnTheScreen();
   });
 
   it('shows the chosen pool’s predictions', async () => {

@@ -8,13 +8,12 @@ import { EmptyState } from '../../../components/EmptyState';
 import { CONTENT_STYLE } from '../../../components/ScrollContent';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { SPACING } from '../../../constants/theme';
-import { hasFinalFinished, listMatchesToPredict } from '../../../domain/pools/predictionSchedule';
+import { listMatchesToPredict } from '../../../domain/pools/predictionSchedule';
 import type { Match } from '../../../domain/tournament/match';
 import { useClockValue } from '../../../hooks/useClock';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useAppSelector } from '../../../hooks/useStore';
-import { selectAllPoolIds } from '../../../store/pools';
-import { selectMatches } from '../../../store/tournament';
+import { selectAllPoolIds, selectIsTournamentOver } from '../../../store/pools';
 import { SuggestionNotice } from '../../reports/SuggestionNotice';
 import { useMatchSelection } from '../hooks/useMatchSelection';
 import { PredictionCard } from './PredictionCard';
@@ -40,7 +39,7 @@ export function UpcomingPredictions({
 }: UpcomingPredictionsProps): ReactElement {
   const { t } = useTranslation();
   const matches = useMatchSelection(listMatchesToPredict);
-  const isTournamentOver = useAppSelector((state) => hasFinalFinished(selectMatches(state)));
+  const isTournamentOver = useAppSelector(selectIsTournamentOver);
   const allPoolIds = useAppSelector(selectAllPoolIds);
   const poolIds = useMemo(() => (poolId === null ? allPoolIds : [poolId]), [poolId, allPoolIds]);
   const emptyReason = isTournamentOver ? 'tournamentOver' : 'noOpenMatches';

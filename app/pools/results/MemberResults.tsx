@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
@@ -13,6 +14,7 @@ import { listMemberResultMatches } from '../../../domain/pools/predictionSchedul
 import type { MembershipTotals } from '../../../domain/pools/scoring';
 import type { Match } from '../../../domain/tournament/match';
 import { useAppSelector } from '../../../hooks/useStore';
+import { selectIsTournamentOver } from '../../../store/pools';
 import { selectUserId } from '../../../store/session';
 import { selectMatches } from '../../../store/tournament';
 import { ExactHitConfetti } from './ExactHitConfetti';
@@ -34,6 +36,26 @@ function TotalsCard({ totals }: { totals: MembershipTotals }): ReactElement {
         </View>
       ))}
     </Card>
+  );
+}
+
+function NoResultsState({ isOwn }: { isOwn: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isTournamentOver = useAppSelector(selectIsTournamentOver);
+  const emptyReason = isTournamentOver ? 'noFinalResults' : 'noResults';
+  const predictAction = {
+    label: t('predictions.title'),
+    accent: 'predictions',
+    onPress: () => navigation.navigate('Predict', { view: 'upcoming' }),
+  } as const;
+  return (
+    <EmptyState
+      illustration="chart"
+      title={t(`predictions.${emptyReason}.title`)}
+      message={t(`predictions.${emptyReason}.message`)}
+      action={isOwn && !isTournamentOver ? predictAction : undefined}
+    />
   );
 }
 
@@ -71,13 +93,7 @@ export function MemberResults({ membership }: { membership: Membership }): React
             )}
           </View>
         }
-        ListEmptyComponent={
-          <EmptyState
-            illustration="chart"
-            title={t('predictions.noResults.title')}
-            message={t('predictions.noResults.message')}
-          />
-        }
+        ListEmptyComponent={<NoResultsState isOwn={isOwn} />}
       />
       {isOwn && <ExactHitConfetti key={poolId} exactHits={membership.exactHits} />}
     </>

@@ -48,16 +48,20 @@ export const predictions = {
   },
   noOpenMatches: {
     title: 'Nothing to predict right now',
-    message: 'A match opens as soon as both teams are known.',
+    message: 'A match opens for predictions as soon as both teams are known.',
   },
   tournamentOver: {
     title: 'The tournament is over',
     message: 'See how your predictions did.',
   },
-  seeResults: 'See my results',
+  seeResults: 'See results',
   noResults: {
     title: 'No results yet',
     message: 'Points appear here match by match, from the next kickoff on.',
+  },
+  noFinalResults: {
+    title: 'No results',
+    message: 'The tournament is over, and there were no predictions to score.',
   },
   totals: {
     points: 'Points',

@@ -56,10 +56,14 @@ export const predictions: typeof english = {
     title: 'El torneo terminó',
     message: 'Mira cómo les fue a tus pronósticos.',
   },
-  seeResults: 'Ver mis resultados',
+  seeResults: 'Ver resultados',
   noResults: {
     title: 'Aún no hay resultados',
     message: 'Los puntos aparecerán aquí partido a partido, desde el próximo.',
+  },
+  noFinalResults: {
+    title: 'Sin resultados',
+    message: 'El torneo terminó y no hubo pronósticos que puntuar.',
   },
   totals: {
     points: 'Puntos',

@@ -19,7 +19,7 @@ export const pools: typeof english = {
   guest: {
     title: 'Vença seus amigos',
     message: 'Entre para dar palpites e ver a classificação mudar durante o jogo.',
-    pendingInvite: 'Seu convite {{code}} está esperando',
+    pendingInvite: 'Convite {{code}} pendente',
   },
   list: {
     title: 'Seus bolões',
@@ -100,11 +100,11 @@ export const pools: typeof english = {
     label: 'CAMPEÃO DO BOLÃO',
     totals: '{{points}} · Placares exatos: {{exactHits}}',
   },
-  finalRank: 'Você terminou em {{rank}} de {{total, number}}',
+  finalRank: 'Você ficou em {{rank}} de {{total, number}}',
   global: {
     title: 'Ranking global',
     poolName: 'Bolão global',
-    tagline: 'Enfrente torcedores do mundo todo',
+    tagline: 'Enfrente o mundo todo',
     ownRank: 'Você está em {{rank}} de {{total, number}}',
     description: 'Os {{size}} melhores, atualizados após cada jogo',
   },

@@ -56,10 +56,14 @@ export const predictions: typeof english = {
     title: 'O torneio terminou',
     message: 'Veja como foram os seus palpites.',
   },
-  seeResults: 'Ver meus resultados',
+  seeResults: 'Ver resultados',
   noResults: {
     title: 'Ainda sem resultados',
     message: 'Os pontos aparecem aqui jogo a jogo, a partir do próximo.',
+  },
+  noFinalResults: {
+    title: 'Sem resultados',
+    message: 'O torneio terminou e não havia palpites para pontuar.',
   },
   totals: {
     points: 'Pontos',
