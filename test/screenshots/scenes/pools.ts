@@ -1,4 +1,7 @@
+import { HOUR_MS } from '../../../domain/time';
 import {
+  answerCallable,
+  buildCallableError,
   goOffline,
   pressButton,
   restartApp,
@@ -30,6 +33,21 @@ async function restartWithoutFirestore(context) {
   await restartApp(context);
 }
 
+async function waitForLoadFailure({ page, t }, translationKey = 'common.loadFailed') {
+  await restartWithoutFirestore({ page });
+  await page.getByText(t(translationKey)).first().waitFor();
+}
+
+async function goOfflineAfterSignIn(context) {
+  await waitForProfile(context);
+  await goOffline(context);
+}
+
+async function submitRejectedRequest(context, { functionName, code, submitKey }) {
+  await answerCallable(context, functionName, { status: 400, json: buildCallableError(code) });
+  await pressButton(context, submitKey);
+}
+
 async function restoreFailedDrafts({ page }) {
   const draft = { scoresByPool: { 'sunday-league': { home: 10, away: 12 } }, status: 'FAILED' };
   const entry = { version: 1, value: { M049: draft, M053: draft } };
@@ -42,10 +60,25 @@ async function createPool({ page, t }) {
   await page.getByText(t('pools.invite.readyTitle')).waitFor();
 }
 
+async function openNewMembership({ page, t }) {
+  await createPool({ page, t });
+  await page.getByRole('button', { name: t('pools.ownName', { name: '' }) }).click();
+}
+
 export const scenes = [
   { name: 'pools', path: 'pools', ...OWNER, prepare: waitForGlobalRank },
   { name: 'pools-guest', path: 'pools' },
   { name: 'pools-empty', path: 'pools', ...FAN_WITHOUT_POOLS },
+  { name: 'pools-loading', path: 'pools', ...OWNER, prepare: restartWithoutFirestore },
+  { name: 'pools-error', path: 'pools', ...OWNER, prepare: waitForLoadFailure },
+  {
+    name: 'pools-guest-invited',
+    path: 'join/K7PX2M',
+    async prepare(context) {
+      await pressButton(context, 'common.back');
+      await selectTab(context, 'common.tabs.Pools');
+    },
+  },
   {
     name: 'pools-offline',
     path: 'pools',
@@ -81,6 +114,20 @@ export const scenes = [
     ...OWNER,
     prepare: (context) => pressButton(context, 'pools.create.submit'),
   },
+  {
+    name: 'create-pool-limit',
+    path: 'create-pool',
+    ...OWNER,
+    async prepare(context) {
+      await context.page.getByRole('textbox').fill('The Office');
+      await submitRejectedRequest(context, {
+        functionName: 'createPool',
+        code: 'POOL_LIMIT_REACHED',
+        submitKey: 'pools.create.submit',
+      });
+    },
+  },
+  { name: 'create-pool-offline', path: 'create-pool', ...OWNER, prepare: goOfflineAfterSignIn },
   { name: 'create-pool-done', path: 'create-pool', userId: 'fan-2', prepare: createPool },
   { name: 'join-pool', path: 'join', ...OWNER },
   { name: 'join-pool-guest', path: 'join/K7PX2M' },
@@ -90,6 +137,18 @@ export const scenes = [
     ...OWNER,
     prepare: (context) => pressButton(context, 'pools.join.submit'),
   },
+  {
+    name: 'join-pool-full',
+    path: 'join/K7PX2M',
+    ...FAN_WITHOUT_POOLS,
+    prepare: (context) =>
+      submitRejectedRequest(context, {
+        functionName: 'joinPool',
+        code: 'POOL_FULL',
+        submitKey: 'pools.join.submit',
+      }),
+  },
+  { name: 'join-pool-offline', path: 'join', ...OWNER, prepare: goOfflineAfterSignIn },
   { name: 'pool-detail-live', path: POOL_PATH, ...PREMIUM_MEMBER },
   {
     name: 'pool-detail-confirmed',
@@ -128,6 +187,14 @@ export const scenes = [
   { name: 'pool-detail-winner', path: POOL_PATH, startTime: 'after-final', ...PREMIUM_MEMBER },
   { name: 'pool-member', path: `${POOL_PATH}/member/friend-1`, ...OWNER },
   { name: 'pool-member-global', path: 'pool/global/member/fan-3', ...OWNER },
+  { name: 'pool-member-empty', path: 'create-pool', userId: 'fan-4', prepare: openNewMembership },
+  {
+    name: 'pool-member-empty-after-final',
+    path: 'create-pool',
+    startTime: 'after-final',
+    userId: 'fan-4',
+    prepare: openNewMembership,
+  },
   {
     name: 'pool-member-report',
     path: `${POOL_PATH}/member/friend-1`,
@@ -142,7 +209,28 @@ export const scenes = [
     ...OWNER,
     prepare: (context) => pressButton(context, 'pools.delete.action'),
   },
+  {
+    name: 'pool-settings-offline',
+    path: `${POOL_PATH}/settings`,
+    ...OWNER,
+    prepare: (context) => goOfflineAfterText(context, 'Sofia'),
+  },
   { name: 'global-leaderboard', path: 'leaderboard', ...FAN_WITHOUT_POOLS },
+  {
+    name: 'global-leaderboard-loading',
+    path: 'leaderboard',
+    ...OWNER,
+    prepare: restartWithoutFirestore,
+  },
+  {
+    name: 'global-leaderboard-offline',
+    path: 'pools',
+    ...OWNER,
+    async prepare({ page, t }) {
+      await goOfflineAfterSignIn({ page });
+      await page.getByRole('button', { name: t('pools.global.title') }).click();
+    },
+  },
   { name: 'predict', path: 'predict', ...OWNER },
   { name: 'predict-premium', path: 'predict', ...PREMIUM_MEMBER },
   { name: 'predict-guest', path: 'predict' },
@@ -154,6 +242,28 @@ export const scenes = [
     prepare: ({ page, t }) => goOfflineAfterText({ page }, t('predictions.status.COMPLETE')),
   },
   { name: 'predict-loading', path: 'predict', ...OWNER, prepare: restartWithoutFirestore },
+  {
+    name: 'predict-error',
+    path: 'predict',
+    ...OWNER,
+    prepare: (context) => waitForLoadFailure(context, 'predictions.status.UNAVAILABLE'),
+  },
+  {
+    name: 'predict-locked',
+    path: 'predict',
+    ...OWNER,
+    async prepare({ page, t }) {
+      await page.getByText(t('predictions.status.COMPLETE')).first().waitFor();
+      await page.clock.setSystemTime(Date.now() + 3 * HOUR_MS);
+    },
+  },
+  {
+    name: 'predict-pool-picker',
+    path: 'predict',
+    ...OWNER,
+    prepare: ({ page, t }) =>
+      pressButton({ page, t }, 'predictions.scope.label', { name: t('predictions.scope.all') }),
+  },
   {
     name: 'predict-not-saved',
     path: 'predict?poolId=sunday-league',
@@ -174,5 +284,7 @@ export const scenes = [
   { name: 'match-pools-upcoming', path: 'match/M053?tab=pools', ...PREMIUM_MEMBER },
   { name: 'match-pools-live', path: 'match/M049?tab=pools', ...OWNER },
   { name: 'match-pools-finished', path: 'match/M051?tab=pools', ...FAN_WITHOUT_POOLS },
+  { name: 'match-pools-undecided', path: 'match/M104?tab=pools', ...OWNER },
+  { name: 'match-pools-unpredicted', path: 'match/M001?tab=pools', ...OWNER },
   { name: 'match-pools-guest', path: 'match/M049?tab=pools' },
 ];
