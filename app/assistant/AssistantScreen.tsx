@@ -115,10 +115,14 @@ export function AssistantScreen(screenProps: TabScreenProps<'Assistant'>): React
 
   return (
     <Screen header={header} footer={footer}>
-      {hasConversation ? (
+      {hasConversation || isLimitReached ? (
         <Conversation streamedText={streamedText} onRetry={streamAnswer} />
       ) : (
-        <Welcome suggestions={suggestions} onSelect={submitQuestion} />
+        <Welcome
+          attachedMatch={attachedMatch}
+          suggestions={suggestions}
+          onSelect={submitQuestion}
+        />
       )}
       {questionAwaitingConsent && (
         <ConsentSheet

@@ -7,13 +7,14 @@ import { IconTile } from '../../components/IconTile';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { ScrollContent } from '../../components/ScrollContent';
+import { SectionHeader } from '../../components/SectionHeader';
 import type { Accent } from '../../constants/theme';
 import type { PromptKey } from '../../domain/assistant/suggestedPrompts';
+import type { Match } from '../../domain/tournament/match';
 import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useAppSelector } from '../../hooks/useStore';
-import { selectRemainingQuestionCount } from '../../store/assistant';
 import { selectIsOnline } from '../../store/device';
-import { LimitCard } from './LimitCard';
+import { ReportScoreCard } from '../reports/ReportScoreCard';
 import type { Suggestion } from './useSuggestions';
 
 const NARROW_SUGGESTION_COUNT = 3;
@@ -39,14 +40,14 @@ const PROMPT_TILES: Record<PromptKey, { icon: IconName; accent: Accent }> = {
 };
 
 interface WelcomeProps {
+  attachedMatch: Match | undefined;
   suggestions: Suggestion[];
   onSelect(suggestion: Suggestion): void;
 }
 
 /** The empty conversation. */
-export function Welcome({ suggestions, onSelect }: WelcomeProps): ReactElement {
+export function Welcome({ attachedMatch, suggestions, onSelect }: WelcomeProps): ReactElement {
   const { t } = useTranslation();
-  const isLimitReached = useAppSelector(selectRemainingQuestionCount) === 0;
   const isOnline = useAppSelector(selectIsOnline);
   const visibleSuggestions = useIsNarrowLayout()
     ? suggestions.slice(0, NARROW_SUGGESTION_COUNT)
@@ -65,12 +66,18 @@ export function Welcome({ suggestions, onSelect }: WelcomeProps): ReactElement {
   }
   return (
     <ScrollContent keyboardDismissMode="on-drag">
-      <EmptyState
-        illustration="sparkles"
-        title={t('assistant.welcome.title')}
-        message={t('assistant.welcome.message')}
-      />
-      {isLimitReached && <LimitCard />}
+      {attachedMatch ? (
+        <>
+          <SectionHeader title={t('assistant.welcome.matchTitle')} />
+          <ReportScoreCard match={attachedMatch} />
+        </>
+      ) : (
+        <EmptyState
+          illustration="sparkles"
+          title={t('assistant.welcome.title')}
+          message={t('assistant.welcome.message')}
+        />
+      )}
       {suggestions.length > 0 && (
         <ListCard>
           {visibleSuggestions.map((suggestion) => (

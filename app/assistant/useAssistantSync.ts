@@ -9,7 +9,7 @@ import { useServices } from '../../hooks/useServices';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { useSubscription, type Subscribe, type Subscription } from '../../hooks/useSubscription';
 import { subscribeToChatHistory } from '../../lib/api/assistant';
-import { receiveHistory } from '../../store/assistant';
+import { receiveHistory, setRemainingQuestionCount } from '../../store/assistant';
 import { refreshQuota } from '../../store/assistantRequests';
 import { selectCanSync } from '../../store/device';
 import { selectUserId } from '../../store/session';
@@ -23,6 +23,11 @@ export function useAssistantSync(): Subscription<ChatMessage[]> {
   const isFocused = useIsFocused();
   const isPremium = useIsPremium();
   const quotaResetTime = useClockValue(getQuotaResetTime);
+
+  // A count is valid for one user, plan and day.
+  useEffect(() => {
+    dispatch(setRemainingQuestionCount(null));
+  }, [dispatch, userId, isPremium, quotaResetTime]);
 
   useEffect(() => {
     if (isFocused && canSync) void dispatch(refreshQuota());

@@ -1,10 +1,13 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { DAY_MS } from '../../domain/time';
 import { seedChatMessage } from '../support/assistantDocuments';
 import { storeConsent, submitQuestion } from '../support/assistantScreens';
+import { advanceDeviceClock } from '../support/device';
 import { FakeAssistantServer } from '../support/FakeAssistantServer';
-import { pressButton } from '../support/poolScreens';
+import { pressButton } from '../support/buttons';
 import { renderApp, restartApp } from '../support/renderApp';
+import { seedPremiumUser } from '../support/reportDocuments';
 import { seedUser } from '../support/seed';
 import { createTestClient } from '../support/testClient';
 
@@ -126,6 +129,29 @@ describe('answers', () => {
   });
 });
 
+describe('the daily limit', () => {
+  const LIMIT_TITLE = 'That’s all for today';
+
+  beforeEach(async () => {
+    server.dailyLimit = 0;
+    await renderAssistant({ user: await seedUser() });
+    await screen.findByText(LIMIT_TITLE);
+    server.isQuotaStalled = true;
+  });
+
+  it('is lifted as soon as Premium begins', async () => {
+    await seedPremiumUser();
+
+    await waitFor(() => expect(screen.queryByText(LIMIT_TITLE)).not.toBeOnTheScreen());
+  });
+
+  it('is lifted as soon as the next day begins', async () => {
+    advanceDeviceClock(DAY_MS);
+
+    await waitFor(() => expect(screen.queryByText(LIMIT_TITLE)).not.toBeOnTheScreen());
+  });
+});
+
 describe('failures', () => {
   function failModel(_request, response) {
     server.writeEvent(response, {
@@ -194,6 +220,12 @@ describe('a match from Match Detail', () => {
     await screen.findByText('About Spain v Argentina');
     await askQuestion();
   }
+
+  it('is shown in an empty conversation', async () => {
+    await renderAssistant({ path: 'assistant?matchId=M104' });
+
+    expect(await screen.findByText('Ask about this match')).toBeOnTheScreen();
+  });
 
   it('is sent with the question', async () => {
     await askAboutFinal();

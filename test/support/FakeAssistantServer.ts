@@ -8,6 +8,8 @@ import { startHttpServer } from './httpServer';
 /** A loopback server that answers the assistant's callables in the Cloud Functions wire format. */
 export class FakeAssistantServer {
   questions = [];
+  dailyLimit = 10;
+  isQuotaStalled = false;
   grounding = { cards: [], source: 'TOURNAMENT', usesForecast: false };
   /** Replace it to make `askAssistant` fail or stall. */
   handleQuestion = this.answerQuestion;
@@ -18,14 +20,14 @@ export class FakeAssistantServer {
       this.questions.push(data);
       this.handleQuestion(data, response);
     } else if (request.url.endsWith('/getAssistantQuota')) {
-      response.end(JSON.stringify({ result: this.getQuota() }));
+      if (!this.isQuotaStalled) response.end(JSON.stringify({ result: this.getQuota() }));
     } else {
       response.writeHead(404).end();
     }
   }
 
   getQuota() {
-    return { remainingQuestionCount: 10 - this.questions.length };
+    return { remainingQuestionCount: this.dailyLimit - this.questions.length };
   }
 
   writeEvent(response, event) {

@@ -4,8 +4,9 @@ export const assistant = {
   welcome: {
     title: 'Ask about the tournament',
     message: 'Results, tactics and chances, answered from the match data.',
+    matchTitle: 'Ask about this match',
     offlineTitle: 'You’re offline',
-    offlineMessage: 'Reconnect to ask about results, tactics and chances.',
+    offlineMessage: 'Reconnect to ask about the tournament.',
   },
   input: {
     label: 'Your question',

@@ -6,6 +6,7 @@ export const assistant: typeof english = {
   welcome: {
     title: 'Pregunta sobre el torneo',
     message: 'Resultados, táctica y probabilidades, con los datos de los partidos.',
+    matchTitle: 'Pregunta sobre este partido',
     offlineTitle: 'Estás sin conexión',
     offlineMessage: 'Conéctate para preguntar por resultados, táctica y probabilidades.',
   },
@@ -20,7 +21,7 @@ export const assistant: typeof english = {
   },
   answer: {
     loading: 'Consultando los datos…',
-    forecastNotice: 'Las previsiones son por diversión, no un consejo',
+    forecastNotice: 'Predicción por diversión, no es consejo',
     report: 'Reportar esta respuesta',
     sources: {
       MATCH: 'Según los datos del partido',
@@ -83,7 +84,7 @@ export const assistant: typeof english = {
   questionsLeft_zero: 'Sin preguntas por hoy',
   questionsLeft_one: '{{count}} pregunta más hoy',
   questionsLeft_other: '{{count}} preguntas más hoy',
-  questionsLeftShort_zero: 'Quedan {{count}}',
+  questionsLeftShort_zero: 'Agotadas',
   questionsLeftShort_one: 'Queda {{count}}',
   questionsLeftShort_other: 'Quedan {{count}}',
 };

@@ -6,6 +6,7 @@ export const assistant: typeof english = {
   welcome: {
     title: 'Pergunte sobre o torneio',
     message: 'Resultados, tática e chances, com base nos dados dos jogos.',
+    matchTitle: 'Pergunte sobre este jogo',
     offlineTitle: 'Você está sem internet',
     offlineMessage: 'Conecte-se para perguntar sobre resultados, tática e chances.',
   },
@@ -20,7 +21,7 @@ export const assistant: typeof english = {
   },
   answer: {
     loading: 'Consultando os dados…',
-    forecastNotice: 'Previsões são por diversão, não são conselho',
+    forecastNotice: 'Previsão por diversão, não é conselho',
     report: 'Denunciar esta resposta',
     sources: {
       MATCH: 'Com base nos dados do jogo',
@@ -83,7 +84,7 @@ export const assistant: typeof english = {
   questionsLeft_zero: 'Sem perguntas hoje',
   questionsLeft_one: 'Mais {{count}} pergunta hoje',
   questionsLeft_other: 'Mais {{count}} perguntas hoje',
-  questionsLeftShort_zero: 'Restam {{count}}',
+  questionsLeftShort_zero: 'Esgotadas',
   questionsLeftShort_one: 'Resta {{count}}',
   questionsLeftShort_other: 'Restam {{count}}',
 };
