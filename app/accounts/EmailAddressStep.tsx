@@ -57,7 +57,6 @@ export function EmailAddressStep({
         <TextField
           ref={field.ref}
           label={t('accounts.address.label')}
-          placeholder={t('accounts.address.placeholder')}
           hint={t('accounts.address.hint')}
           errorMessage={fieldState.error && t('accounts.address.invalid')}
           value={field.value}

@@ -1,6 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
@@ -36,7 +37,7 @@ function LockedCard({ match, kind }: ReportProps): ReactElement {
   }
 
   return (
-    <Card>
+    <Card style={styles.lockedCard}>
       <EmptyState
         illustration="diamond"
         title={t(`reports.locked.titles.${kind}`)}
@@ -88,3 +89,6 @@ export function MatchReportScreen({ route }: StackScreenProps<'MatchReport'>): R
     </Screen>
   );
 }
+
+// `EmptyState` has its own padding.
+const styles = StyleSheet.create({ lockedCard: { padding: 0 } });

@@ -7,13 +7,17 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Scoreboard } from '../../components/Scoreboard';
 import { ACCENT_GRADIENTS } from '../../constants/theme';
+import { translateCity } from '../../domain/cityNames';
 import type { Match } from '../../domain/tournament/match';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
+import { useAppSelector } from '../../hooks/useStore';
 import { formatStageLabel } from '../../lib/i18n/matchLabels';
+import { selectLanguage } from '../../store/settings';
 
 /** The scoreboard on a gradient in the colour of AI content. */
 export function ReportScoreCard({ match }: { match: Match }): ReactElement {
   const { t } = useTranslation();
+  const language = useAppSelector(selectLanguage);
   const gradientId = useId();
   const { width, height, onLayout } = useMeasuredSize();
 
@@ -29,7 +33,7 @@ export function ReportScoreCard({ match }: { match: Match }): ReactElement {
         <Rect width={width} height={height} fill={`url(#${gradientId})`} />
       </Svg>
       <AppText variant="label" color="textSecondary" align="center">
-        {formatStageLabel(match, t)} · {match.city}
+        {formatStageLabel(match, t)} · {translateCity(match.city, language)}
       </AppText>
       <Scoreboard match={match} />
     </Card>

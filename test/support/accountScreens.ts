@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { authenticateWithCredential } from '../../lib/api/auth';
 import { pressButton } from './buttons';
@@ -35,14 +35,20 @@ export async function readDeviceStorage() {
   return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
 }
 
-/** Runs `startOperation`, then fires each timer of at most `timeoutMs` that it started. */
+/**
+ * Runs `startOperation`, then fires the timers of `timeoutMs` that it started. Jest's fake timers
+ * would also take over those of the Firestore connection.
+ */
 export async function expireTimeouts(timeoutMs, startOperation) {
-  jest.useFakeTimers({ doNotFake: ['Date', 'nextTick', 'setImmediate', 'queueMicrotask'] });
-  try {
-    const result = await startOperation();
-    act(() => jest.advanceTimersByTime(timeoutMs));
-    return result;
-  } finally {
-    jest.useRealTimers();
+  const timeoutSpy = jest.spyOn(globalThis, 'setTimeout');
+  const result = await startOperation();
+  const { calls, results } = timeoutSpy.mock;
+  timeoutSpy.mockRestore();
+
+  for (const [index, [callback, delayMs]] of calls.entries()) {
+    if (delayMs !== timeoutMs) continue;
+    clearTimeout(results[index].value);
+    callback();
   }
+  return result;
 }

@@ -52,9 +52,8 @@ export const accounts = {
   },
   address: {
     title: 'What’s your email?',
-    message: 'We’ll send you a link and a code. No password needed.',
+    message: 'We’ll send you a link and a code, so you won’t need a password.',
     label: 'Email address',
-    placeholder: 'you@example.com',
     hint: 'Other fans never see it.',
     invalid: 'Enter a valid email address.',
     submit: 'Send link',

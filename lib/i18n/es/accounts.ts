@@ -20,7 +20,7 @@ export const accounts: typeof english = {
     },
     follows: {
       title: 'No te pierdas ni un gol',
-      subtitle: 'Avisos de selecciones y jugadores',
+      subtitle: 'Alertas de tus favoritos',
     },
     ranking: {
       title: 'Desafía al mundo',
@@ -56,8 +56,7 @@ export const accounts: typeof english = {
     title: '¿Cuál es tu correo?',
     message: 'Te enviaremos un enlace y un código. Sin contraseña.',
     label: 'Correo electrónico',
-    placeholder: 'tu@ejemplo.com',
-    hint: 'Otros aficionados nunca lo ven.',
+    hint: 'Ningún otro aficionado lo verá.',
     invalid: 'Escribe un correo válido.',
     submit: 'Enviar enlace',
   },

@@ -56,7 +56,7 @@ export const premium: typeof english = {
   activated: 'Te damos la bienvenida a Premium',
   manage: {
     title: 'Administrar suscripción',
-    subtitle: 'Cambia o cancela en la tienda',
+    subtitle: 'Cámbiala o cancélala',
   },
   renewalTerms: 'Se renueva hasta que la canceles en la tienda.',
   terms: 'Términos',

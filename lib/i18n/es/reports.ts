@@ -9,16 +9,16 @@ export const reports: typeof english = {
   suggestion: {
     title: 'Sugerencia de IA',
     apply: 'Usar la sugerencia de IA {{score}} en {{teams}}',
-    notice: 'Las sugerencias de IA son por diversión, no son consejos.',
+    notice: 'Sugerencias de IA: por diversión, no consejos.',
     reason: 'Más puntos en la quiniela, en promedio',
     points_zero: 'No sumó puntos',
     points_one: 'Sumó {{count}} punto',
     points_other: 'Sumó {{count}} puntos',
   },
   forecast: {
-    title: 'Previsión',
+    title: 'Predicción',
     period: '90 minutos',
-    pastTitle: 'Previsión inicial',
+    pastTitle: 'Predicción previa',
   },
   text: {
     titles: {

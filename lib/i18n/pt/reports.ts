@@ -9,7 +9,7 @@ export const reports: typeof english = {
   suggestion: {
     title: 'Sugestão da IA',
     apply: 'Usar a sugestão da IA {{score}} em {{teams}}',
-    notice: 'As sugestões da IA são por diversão, não são conselhos.',
+    notice: 'As sugestões da IA são diversão, não conselho.',
     reason: 'Mais pontos no bolão, em média',
     points_zero: 'Não rendeu pontos',
     points_one: 'Rendeu {{count}} ponto',
@@ -31,7 +31,7 @@ export const reports: typeof english = {
     generating: 'Escrevendo seu resumo…',
   },
   figures: {
-    title: 'Números-chave',
+    title: 'Principais números',
     averages: 'Média por jogo',
   },
   locked: {

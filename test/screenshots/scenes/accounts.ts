@@ -1,16 +1,14 @@
+import { SIGN_IN_LINK_LIFETIME_MS } from '../../../domain/accounts/emailSignIn';
 import {
+  abortCallable,
   answerCallable,
-  buildCallableError,
   goOffline,
   pressButton,
+  rejectCallable,
   stallCallable,
 } from '../sceneSteps';
 
 const SECRET = 'a'.repeat(64);
-
-function rejectCallable(context, functionName, code) {
-  return answerCallable(context, functionName, { status: 400, json: buildCallableError(code) });
-}
 
 function openTestLogins(context) {
   return pressButton(context, 'accounts.options.provider', { provider: 'Google' });
@@ -38,6 +36,10 @@ async function submitRejectedCode(context, errorCode) {
   await fillField(context, 'accounts.code.label', '482913');
 }
 
+function openSignInLink({ page }) {
+  return page.goto(`${page.url()}?token=${SECRET}`);
+}
+
 async function openAccountOffline(context) {
   await fillField(context, 'settings.name.label', 'Alex Silva');
   await goOffline(context);
@@ -57,11 +59,13 @@ export const scenes = [
     },
   },
   { name: 'sign-in', path: 'sign-in-options' },
+  { name: 'sign-in-offline', path: 'sign-in-options', prepare: goOffline },
   {
-    name: 'sign-in-test-logins',
-    path: 'sign-in-options',
-    prepare: openTestLogins,
+    name: 'sign-in-to-follow',
+    path: 'team/BRA',
+    prepare: (context) => pressButton(context, 'favourites.follow'),
   },
+  { name: 'sign-in-test-logins', path: 'sign-in-options', prepare: openTestLogins },
   { name: 'email-address', path: 'sign-in' },
   {
     name: 'email-address-invalid',
@@ -88,7 +92,7 @@ export const scenes = [
     path: 'sign-in',
     async prepare(context) {
       await openCodeStep(context);
-      await context.page.clock.setSystemTime(Date.now() + 16 * 60_000);
+      await context.page.clock.setSystemTime(Date.now() + SIGN_IN_LINK_LIFETIME_MS);
     },
   },
   {
@@ -96,11 +100,21 @@ export const scenes = [
     path: 'sign-in',
     async prepare({ page, t }) {
       await stallCallable({ page }, 'verifySignInLink');
-      await page.goto(`${page.url()}?token=${SECRET}`);
+      await openSignInLink({ page });
       await page.getByText(t('accounts.link.progress')).waitFor();
     },
   },
   { name: 'email-link-invalid', path: 'sign-in?token=truncated' },
+  {
+    name: 'email-link-used',
+    path: 'sign-in',
+    async prepare(context) {
+      await openCodeStep(context);
+      await rejectCallable(context, 'verifySignInLink', 'SIGN_IN_LINK_USED');
+      await openSignInLink(context);
+      await context.page.getByText(context.t('errors.SIGN_IN_LINK_USED')).waitFor();
+    },
+  },
   { name: 'settings', path: 'settings', userId: 'test-free' },
   { name: 'settings-guest', path: 'settings' },
   { name: 'settings-premium', path: 'settings', userId: 'test-premium' },
@@ -127,5 +141,21 @@ export const scenes = [
     userId: 'test-premium',
     prepare: (context) => pressButton(context, 'settings.deletion.action'),
   },
+  {
+    name: 'account-deletion-error',
+    path: 'account',
+    userId: 'test-premium',
+    async prepare(context) {
+      await abortCallable(context, 'deleteMyData');
+      await pressButton(context, 'settings.deletion.action');
+      await pressButton(context, 'settings.deletion.confirm');
+    },
+  },
   { name: 'about', path: 'about' },
+  {
+    name: 'about-credits',
+    path: 'about',
+    prepare: ({ page, t }) =>
+      page.getByText(t('settings.credits.flags'), { exact: true }).scrollIntoViewIfNeeded(),
+  },
 ];

@@ -4,7 +4,10 @@ import {
   getButton,
   goOffline,
   pressButton,
+  selectTab,
   stallCallable,
+  stallFirestore,
+  waitForProfile,
 } from '../sceneSteps';
 
 const PREMIUM_USER_ID = 'test-premium';
@@ -12,6 +15,10 @@ const PREMIUM_USER_ID = 'test-premium';
 function failAnswers(context, code) {
   const body = `data: ${JSON.stringify(buildCallableError(code))}\n\n`;
   return answerCallable(context, 'askAssistant', { body });
+}
+
+function waitForQuota({ page, t }) {
+  return page.getByLabel(t('assistant.questionsLeft', { count: 10 })).waitFor();
 }
 
 async function sendQuestion({ page, t }, text) {
@@ -34,29 +41,20 @@ async function askAndWaitForAnswer({ page, t }, text) {
 }
 
 export const scenes = [
-  {
-    name: 'assistant-empty',
-    path: 'assistant',
-    prepare: ({ page, t }) =>
-      page.getByLabel(t('assistant.questionsLeft', { count: 10 })).waitFor(),
-  },
+  { name: 'assistant-empty', path: 'assistant', prepare: waitForQuota },
   {
     name: 'assistant-consent',
     path: 'assistant',
     prepare: (context) => sendQuestion(context, context.t('assistant.prompts.topScorer')),
   },
-  { name: 'assistant-match', path: 'assistant?matchId=M051' },
+  { name: 'assistant-match', path: 'assistant?matchId=M051', prepare: waitForQuota },
   {
     name: 'assistant-answer',
     path: 'assistant?matchId=M051',
     prepare: (context) =>
       askAndWaitForAnswer(context, context.t('assistant.prompts.matchPressing')),
   },
-  {
-    name: 'assistant-ranking',
-    path: 'assistant',
-    prepare: (context) => askAndWaitForAnswer(context, context.t('assistant.prompts.topScorer')),
-  },
+  { name: 'assistant-ranking', path: 'assistant', prepare: askAndWaitForAnswer },
   {
     name: 'assistant-premium-forecast',
     path: 'assistant?matchId=M053',
@@ -92,8 +90,32 @@ export const scenes = [
     },
   },
   {
-    name: 'assistant-offline',
-    path: 'assistant',
-    prepare: goOffline,
+    name: 'assistant-limit-empty',
+    path: '',
+    async prepare(context) {
+      const result = { remainingQuestionCount: 0 };
+      await answerCallable(context, 'getAssistantQuota', { json: { result } });
+      await selectTab(context, 'common.tabs.Assistant');
+    },
   },
+  {
+    name: 'assistant-history-error',
+    path: '',
+    userId: 'test-free',
+    async prepare(context) {
+      await waitForProfile(context);
+      await stallFirestore(context);
+      await selectTab(context, 'common.tabs.Assistant');
+      await getButton(context, 'assistant.historyFailed').waitFor();
+    },
+  },
+  {
+    name: 'assistant-clear',
+    path: 'assistant',
+    async prepare(context) {
+      await askAndWaitForAnswer(context);
+      await pressButton(context, 'assistant.clear.action');
+    },
+  },
+  { name: 'assistant-offline', path: 'assistant', prepare: goOffline },
 ];

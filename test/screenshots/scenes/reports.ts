@@ -39,11 +39,11 @@ export const scenes = [
   { name: 'report-summary', path: SUMMARY_PATH, userId },
   { name: 'report-summary-form', path: SUMMARY_PATH, userId, prepare: scrollToForm },
   { name: 'report-too-early', path: 'match/M072/report/PREMATCH', userId },
+  { name: 'report-started', path: 'match/M051/report/PREMATCH', userId },
   { name: 'report-unfinished', path: 'match/M053/report/SUMMARY', userId },
   { name: 'report-teams-undecided', path: 'match/M104/report/PREMATCH', userId },
   { name: 'report-locked', path: ANALYSIS_PATH },
   { name: 'report-button-locked', path: 'match/M053' },
-  { name: 'report-suggestion-chip', path: 'predict', userId },
   {
     name: 'report-loading',
     path: 'match/M053',
