@@ -9,6 +9,7 @@ import type { Language } from '../../domain/language';
 import { MINUTE_MS } from '../../domain/time';
 
 const DATE_LOCALES = { en: enUS, pt: ptBR, es };
+const NO_BREAK_SPACE = '\u00a0';
 
 /** Formats instants (epoch milliseconds) in the device's time zone, and numbers, in one language. */
 export interface Formatters {
@@ -62,7 +63,7 @@ export function createFormatters(language: Language, t: TFunction): Formatters {
       if (days > 0) parts.push(t('common.duration.days', { days }));
       if (hours > 0) parts.push(t('common.duration.hours', { hours }));
       if (minutes > 0 && days === 0) parts.push(t('common.duration.minutes', { minutes }));
-      return parts.join(' ');
+      return parts.join(' ').replaceAll(' ', NO_BREAK_SPACE);
     },
     formatNumber: (value, fractionDigitCount = 0) =>
       value.toLocaleString(locale.code, {

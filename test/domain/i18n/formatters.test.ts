@@ -26,11 +26,11 @@ it.each([
 });
 
 it.each([
-  [10_000, '1 min'],
-  [7_200_000, '2 h'],
-  [8_160_000, '2 h 16 min'],
-  [87_000_000, '1 d'],
-  [273_600_000, '3 d 4 h'],
+  [10_000, '1\u00a0min'],
+  [7_200_000, '2\u00a0h'],
+  [8_160_000, '2\u00a0h\u00a016\u00a0min'],
+  [87_000_000, '1\u00a0d'],
+  [273_600_000, '3\u00a0d\u00a04\u00a0h'],
 ])('formats a duration of %d ms', (durationMs, expected) => {
   expect(getFormatters('en').formatDuration(durationMs)).toBe(expected);
 });
