@@ -1,3 +1,4 @@
+import { DURATION_MS } from '../../../constants/theme';
 import { goOffline, pressButton, restartApp } from '../sceneSteps';
 
 async function scrollDown(page, distance) {
@@ -10,18 +11,38 @@ async function selectFilter(page, chipLabel, optionLabel) {
   await page.getByRole('radio', { name: optionLabel, exact: true }).click();
 }
 
-/** Gives cached matches a status that the real tournament never had. */
-async function restartWithUnplayedMatches({ page }) {
+/** Restarts with `fieldsByMatchId` in the cached matches. A sync keeps them unless `cursor` is 0. */
+async function restartWithCachedMatches({ page }, fieldsByMatchId, cursor) {
   await page.waitForFunction("localStorage['noventa.matches']");
-  await page.addInitScript(() => {
-    const entry = JSON.parse(localStorage['noventa.matches']);
-    const { M053, M054 } = entry.value.documentsById;
-    Object.assign(M053, { status: 'POSTPONED', isKickoffConfirmed: false });
-    Object.assign(M054, { status: 'CANCELLED' });
-    localStorage['noventa.matches'] = JSON.stringify(entry);
-  });
+  await page.addInitScript(
+    (changes) => {
+      const entry = JSON.parse(localStorage['noventa.matches']);
+      for (const [matchId, fields] of Object.entries(changes.fieldsByMatchId)) {
+        Object.assign(entry.value.documentsById[matchId], fields);
+      }
+      entry.value.cursor = changes.cursor ?? entry.value.cursor;
+      localStorage['noventa.matches'] = JSON.stringify(entry);
+    },
+    { fieldsByMatchId, cursor },
+  );
   await restartApp({ page });
-  await page.getByRole('tab').first().waitFor();
+  await page.getByRole('button').first().waitFor();
+}
+
+/** Gives matches a status that the real tournament never had. */
+function restartWithUnplayedMatches(context) {
+  return restartWithCachedMatches(context, {
+    M053: { status: 'POSTPONED', isKickoffConfirmed: false },
+    M054: { status: 'CANCELLED' },
+  });
+}
+
+function disableGoalOverlayTimeout(page) {
+  return page.addInitScript((overlayDurationMs) => {
+    const { setTimeout } = window;
+    window.setTimeout = (callback, delayMs, ...args) =>
+      delayMs === overlayDurationMs ? 0 : setTimeout(callback, delayMs, ...args);
+  }, DURATION_MS.goalOverlay);
 }
 
 export const scenes = [
@@ -32,6 +53,21 @@ export const scenes = [
     path: '',
     userId: 'test-free',
     prepare: ({ page }) => scrollDown(page, 620),
+  },
+  {
+    name: 'home-goal',
+    path: '',
+    async prepare({ page, t }) {
+      await disableGoalOverlayTimeout(page);
+      await restartWithCachedMatches({ page }, { M049: { awayGoals: 0, goals: [] } }, 0);
+      await page.getByText(t('matches.goalOverlay')).waitFor();
+    },
+  },
+  {
+    name: 'error-boundary',
+    path: 'match/M053',
+    // Formatting a kickoff outside the range of Date throws during rendering.
+    prepare: (context) => restartWithCachedMatches(context, { M053: { kickoffUtc: 1e20 } }),
   },
   { name: 'home-offline', path: '', prepare: goOffline },
   { name: 'home-countdown', path: '', startTime: 'before-kickoff', userId: 'test-free' },
