@@ -19,9 +19,11 @@ import { FakeBilling } from './FakeBilling';
 import { FakePushGateway } from './FakePushGateway';
 import { FakeSocialSignIn } from './FakeSocialSignIn';
 import { PushBanner } from './PushBanner';
+import { suppressDragClicks } from './suppressDragClicks';
 import { TestLoginPicker } from './TestLoginPicker';
 
 const isBrowser = Platform.OS === 'web';
+if (isBrowser) suppressDragClicks();
 
 // The emulators run on the machine that serves the bundle.
 const bundlerHost = isBrowser ? location.hostname : Constants.expoConfig?.hostUri?.split(':')[0];

@@ -59,3 +59,16 @@ test('a two-finger pinch enlarges the bracket', async ({ page, context }) => {
     .poll(async () => (await slot.boundingBox()).width)
     .toBeGreaterThan(initialBox.width * 1.2);
 });
+
+test('a mouse drag on the bracket opens no match', async ({ page }) => {
+  await page.getByRole('tab', { name: 'Standings' }).click();
+  await page.getByRole('tab', { name: 'Bracket' }).click();
+  const { x, y } = await page.getByText('TBD').nth(4).boundingBox();
+
+  await page.mouse.move(x, y);
+  await page.mouse.down();
+  await page.mouse.move(x, y - 80, { steps: 20 });
+  await page.mouse.up();
+
+  await expect(page.getByRole('button', { name: 'Zoom in' })).toBeVisible();
+});
