@@ -2,10 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { seedQuestionCount } from '../support/assistantDocuments';
 import { storeConsent, submitQuestion } from '../support/assistantScreens';
-import { listDocumentIds } from '../support/poolDocuments';
 import { renderApp } from '../support/renderApp';
 import { seedGroupTeams } from '../support/reportDocuments';
-import { seedUser } from '../support/seed';
+import { listDocumentIds, seedUser } from '../support/seed';
 
 describe('acceptance: assistant', () => {
   beforeEach(storeConsent);

@@ -3,10 +3,9 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { getRecordedPushesPath } from '../../dev/recordedPushes';
 import { SECOND_MS } from '../../domain/time';
 import { refreshTournament } from '../../functions/src/tournament/refreshTournament';
-import { listDocumentIds } from '../support/poolDocuments';
-import { pressButton } from '../support/poolScreens';
+import { pressButton } from '../support/buttons';
 import { renderApp } from '../support/renderApp';
-import { readFields, seedUser } from '../support/seed';
+import { listDocumentIds, readFields, seedUser } from '../support/seed';
 import {
   buildFeedDocument,
   buildFeedEvent,

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { openDeepLink } from '../support/device';
-import { pressButton, renderAppWithMatches } from '../support/poolScreens';
+import { pressButton } from '../support/buttons';
+import { renderAppWithMatches } from '../support/poolScreens';
 import { getFinalMatch } from '../support/realMatches';
 import { seedUser } from '../support/seed';
 

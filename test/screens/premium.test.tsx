@@ -7,7 +7,7 @@ import { DomainError } from '../../domain/errors';
 import { MINUTE_MS } from '../../domain/time';
 import { unavailableBilling } from '../../lib/services/unavailableBilling';
 import { advanceDeviceClock } from '../support/device';
-import { pressButton } from '../support/poolScreens';
+import { pressButton } from '../support/buttons';
 import { renderApp, restartApp } from '../support/renderApp';
 import { seedUser } from '../support/seed';
 import { stubCallables } from '../support/stubCallables';
