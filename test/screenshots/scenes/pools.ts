@@ -1,9 +1,8 @@
 import { HOUR_MS } from '../../../domain/time';
 import {
-  answerCallable,
-  buildCallableError,
   goOffline,
   pressButton,
+  rejectCallable,
   restartApp,
   restartWithStorageEntry,
   selectTab,
@@ -41,11 +40,6 @@ async function waitForLoadFailure({ page, t }, translationKey = 'common.loadFail
 async function goOfflineAfterSignIn(context) {
   await waitForProfile(context);
   await goOffline(context);
-}
-
-async function submitRejectedRequest(context, { functionName, code, submitKey }) {
-  await answerCallable(context, functionName, { status: 400, json: buildCallableError(code) });
-  await pressButton(context, submitKey);
 }
 
 async function restoreFailedDrafts({ page }) {
@@ -120,11 +114,8 @@ export const scenes = [
     ...OWNER,
     async prepare(context) {
       await context.page.getByRole('textbox').fill('The Office');
-      await submitRejectedRequest(context, {
-        functionName: 'createPool',
-        code: 'POOL_LIMIT_REACHED',
-        submitKey: 'pools.create.submit',
-      });
+      await rejectCallable(context, 'createPool', 'POOL_LIMIT_REACHED');
+      await pressButton(context, 'pools.create.submit');
     },
   },
   { name: 'create-pool-offline', path: 'create-pool', ...OWNER, prepare: goOfflineAfterSignIn },
@@ -141,12 +132,10 @@ export const scenes = [
     name: 'join-pool-full',
     path: 'join/K7PX2M',
     ...FAN_WITHOUT_POOLS,
-    prepare: (context) =>
-      submitRejectedRequest(context, {
-        functionName: 'joinPool',
-        code: 'POOL_FULL',
-        submitKey: 'pools.join.submit',
-      }),
+    async prepare(context) {
+      await rejectCallable(context, 'joinPool', 'POOL_FULL');
+      await pressButton(context, 'pools.join.submit');
+    },
   },
   { name: 'join-pool-offline', path: 'join', ...OWNER, prepare: goOfflineAfterSignIn },
   { name: 'pool-detail-live', path: POOL_PATH, ...PREMIUM_MEMBER },
@@ -178,10 +167,7 @@ export const scenes = [
     name: 'pool-detail-error',
     path: POOL_PATH,
     ...OWNER,
-    async prepare({ page, t }) {
-      await restartWithoutFirestore({ page });
-      await page.getByText(t('common.loadFailed')).waitFor();
-    },
+    prepare: waitForLoadFailure,
   },
   { name: 'pool-detail-not-found', path: POOL_PATH, ...FAN_WITHOUT_POOLS },
   { name: 'pool-detail-winner', path: POOL_PATH, startTime: 'after-final', ...PREMIUM_MEMBER },
