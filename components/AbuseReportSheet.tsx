@@ -7,6 +7,7 @@ import {
   MAX_REPORTED_TEXT_LENGTH,
   type AbuseReportRequest,
 } from '../domain/moderation/abuseReport';
+import { truncateText } from '../domain/text';
 import { useServices } from '../hooks/useServices';
 import { useTheme } from '../hooks/useTheme';
 import { useToast } from '../hooks/useToast';
@@ -27,7 +28,7 @@ export function AbuseReportSheet({ subject, onClose }: AbuseReportSheetProps): R
   const { showSuccess } = useToast();
 
   async function submitReport(): Promise<void> {
-    const text = [...subject.text].slice(0, MAX_REPORTED_TEXT_LENGTH).join('');
+    const text = truncateText(subject.text, MAX_REPORTED_TEXT_LENGTH);
     await submitAbuseReport(firebase, { ...subject, text });
     showSuccess(t('moderation.submitted'));
   }

@@ -23,6 +23,11 @@ export function normalizeSearchText(text: string): string {
     .trim();
 }
 
+/** Counts code points, as zod's `max` does, so that no surrogate pair is split. */
+export function truncateText(text: string, maxLength: number): string {
+  return [...text].slice(0, maxLength).join('');
+}
+
 /** Composes accents, collapses whitespace, and removes zero-width and bidirectional controls. */
 function normalizeName(name: string): string {
   return name

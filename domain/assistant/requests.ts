@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { languageSchema } from '../language';
-import { documentIdSchema } from '../text';
+import { documentIdSchema, truncateText } from '../text';
 import type { ChatMessage } from './chatMessage';
 import type { AssistantQuota } from './quota';
 
@@ -40,8 +40,7 @@ export interface AskResponse extends AssistantQuota {
 export function buildRequestHistory(messages: readonly ChatMessage[]): HistoryMessage[] {
   return messages.slice(-MAX_HISTORY_MESSAGE_COUNT).map(({ role, text, matchId }) => ({
     role,
-    // By code point: model servers reject a request that holds half of a surrogate pair.
-    text: [...text].slice(0, MAX_HISTORY_TEXT_LENGTH).join(''),
+    text: truncateText(text, MAX_HISTORY_TEXT_LENGTH),
     matchId,
   }));
 }
