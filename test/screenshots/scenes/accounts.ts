@@ -104,6 +104,7 @@ export const scenes = [
       await page.getByText(t('accounts.link.progress')).waitFor();
     },
   },
+  { name: 'email-link-signed-in', path: 'sign-in?token=unused', userId: 'test-free' },
   { name: 'email-link-invalid', path: 'sign-in?token=truncated' },
   {
     name: 'email-link-used',

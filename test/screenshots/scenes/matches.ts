@@ -1,5 +1,6 @@
 import { DURATION_MS } from '../../../constants/theme';
-import { goOffline, pressButton, restartApp } from '../sceneSteps';
+import { restartWithCachedMatches, restartWithUnplayedMatches } from '../cachedMatches';
+import { goOffline, pressButton } from '../sceneSteps';
 
 async function scrollDown(page, distance) {
   await page.mouse.move(160, 400);
@@ -9,32 +10,6 @@ async function scrollDown(page, distance) {
 async function selectFilter(page, chipLabel, optionLabel) {
   await page.getByRole('button', { name: chipLabel, exact: true }).click();
   await page.getByRole('radio', { name: optionLabel, exact: true }).click();
-}
-
-/** Restarts with `fieldsByMatchId` in the cached matches. A sync keeps them unless `cursor` is 0. */
-async function restartWithCachedMatches({ page }, fieldsByMatchId, cursor) {
-  await page.waitForFunction("localStorage['noventa.matches']");
-  await page.addInitScript(
-    (changes) => {
-      const entry = JSON.parse(localStorage['noventa.matches']);
-      for (const [matchId, fields] of Object.entries(changes.fieldsByMatchId)) {
-        Object.assign(entry.value.documentsById[matchId], fields);
-      }
-      entry.value.cursor = changes.cursor ?? entry.value.cursor;
-      localStorage['noventa.matches'] = JSON.stringify(entry);
-    },
-    { fieldsByMatchId, cursor },
-  );
-  await restartApp({ page });
-  await page.getByRole('button').first().waitFor();
-}
-
-/** Gives matches a status that the real tournament never had. */
-function restartWithUnplayedMatches(context) {
-  return restartWithCachedMatches(context, {
-    M053: { status: 'POSTPONED', isKickoffConfirmed: false },
-    M054: { status: 'CANCELLED' },
-  });
 }
 
 function disableGoalOverlayTimeout(page) {

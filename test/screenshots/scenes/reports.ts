@@ -1,3 +1,5 @@
+import { HOUR_MS } from '../../../domain/time';
+import { restartWithCachedMatches, restartWithUnplayedMatches } from '../cachedMatches';
 import {
   abortCallable,
   getButton,
@@ -42,6 +44,19 @@ export const scenes = [
   { name: 'report-started', path: 'match/M051/report/PREMATCH', userId },
   { name: 'report-unfinished', path: 'match/M053/report/SUMMARY', userId },
   { name: 'report-teams-undecided', path: 'match/M104/report/PREMATCH', userId },
+  {
+    name: 'report-cancelled',
+    path: 'match/M054/report/PREMATCH',
+    userId,
+    prepare: restartWithUnplayedMatches,
+  },
+  {
+    name: 'report-pending',
+    path: 'match/M072/report/PREMATCH',
+    userId,
+    prepare: (context) =>
+      restartWithCachedMatches(context, { M072: { kickoffUtc: Date.now() + HOUR_MS } }),
+  },
   { name: 'report-locked', path: ANALYSIS_PATH },
   { name: 'report-button-locked', path: 'match/M053' },
   {
