@@ -17,38 +17,46 @@ export interface Subscription<Value> {
   retry(): void;
 }
 
+export interface ListenerSubscription<Value> extends Subscription<Value> {
+  /** True from when the listener stops until the next one delivers a result. */
+  isStale: boolean;
+}
+
 interface SubscriptionResult<Value> {
   source: Subscribe<Value>;
   data?: Value;
+  isStale?: boolean;
   errorCode?: ErrorCode;
 }
 
 /** Runs a listener while the app is online and in the foreground. Memoize `subscribe`. */
-export function useSubscription<Value>(subscribe: Subscribe<Value>): Subscription<Value> {
+export function useSubscription<Value>(subscribe: Subscribe<Value>): ListenerSubscription<Value> {
   const isOnline = useAppSelector(selectIsOnline);
   const canSync = useAppSelector(selectCanSync);
   const [result, setResult] = useState<SubscriptionResult<Value>>({ source: subscribe });
   const [retryCount, setRetryCount] = useState(0);
 
   useEffect(() => {
-    if (!canSync) return undefined;
+    if (!canSync) {
+      setResult((previous) => ({ ...previous, isStale: true }));
+      return undefined;
+    }
     return subscribe({
       onData: (data) => setResult({ source: subscribe, data }),
       onError: (error) =>
         setResult((previous) => ({
-          source: subscribe,
-          data: previous.source === subscribe ? previous.data : undefined,
+          ...(previous.source === subscribe ? previous : { source: subscribe }),
           errorCode: getErrorCode(error),
         })),
     });
   }, [subscribe, canSync, retryCount]);
 
   const retry = useCallback(() => {
-    setResult(({ source, data }) => ({ source, data }));
+    setResult((previous) => ({ ...previous, errorCode: undefined }));
     setRetryCount((count) => count + 1);
   }, []);
 
   const currentResult = result.source === subscribe ? result : undefined;
   const errorCode = isOnline ? (currentResult?.errorCode ?? null) : 'NETWORK_UNAVAILABLE';
-  return { data: currentResult?.data, errorCode, retry };
+  return { data: currentResult?.data, isStale: currentResult?.isStale ?? false, errorCode, retry };
 }

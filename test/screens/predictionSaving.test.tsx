@@ -75,6 +75,19 @@ describe('saving', () => {
     expect(await readStoredScore('global')).toBe('2–0');
   });
 
+  it('continues from a score that was saved in the background', async () => {
+    await openPredict();
+    await pressButton(ADD_HOME_GOAL);
+    setAppState('background');
+    await waitFor(() => expect(screen.queryByText('Saving…')).not.toBeOnTheScreen());
+    setAppState('active');
+
+    await pressButton(ADD_HOME_GOAL);
+
+    await screen.findByText('Saved');
+    expect(await readStoredScore('global')).toBe('2–0');
+  });
+
   it('saves an unsent edit after a restart', async () => {
     const services = await openPredict();
     fireEvent.press(await findEnabledButton(ADD_HOME_GOAL));

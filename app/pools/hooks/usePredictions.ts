@@ -11,7 +11,7 @@ import { useScreenSubscription } from './useScreenSubscription';
 export function usePredictions(
   matches: readonly Match[],
   { userId, poolId }: Omit<PredictionFilter, 'matchIds'>,
-): Subscription<Prediction[]> {
+): ListenerSubscription<Prediction[]> {
   const { firebase } = useServices();
   // A match object changes with each minute of play, which must not restart the listeners.
   const joinedMatchIds = matches.map(({ id }) => id).join();

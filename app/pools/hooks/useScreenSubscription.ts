@@ -1,14 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 
-import { useSubscription, type Subscribe, type Subscription } from '../../../hooks/useSubscription';
+import {
+  useSubscription,
+  type Subscribe,
+  type ListenerSubscription,
+} from '../../../hooks/useSubscription';
 
 /**
  * A `useSubscription` that waits for its screen to be focused. Firestore bills a whole query when
  * a listener starts, so hidden screens must not restart theirs on each return to the foreground.
  * A running listener bills only changes, so it continues when the screen loses focus.
  */
-export function useScreenSubscription<Value>(subscribe: Subscribe<Value>): Subscription<Value> {
+export function useScreenSubscription<Value>(
+  subscribe: Subscribe<Value>,
+): ListenerSubscription<Value> {
   const navigation = useNavigation();
   const subscribeOnFocus = useCallback<Subscribe<Value>>(
     (observer) => {

@@ -46,12 +46,14 @@ export function usePredictionEditor(
   const isConnected = useIsConnected();
   const isOpen = useClockValue((now) => isMatchOpen(match, now));
   const latestDraft = useAppSelector((state) => selectDraft(state, match.id));
-  const { data: predictions, errorCode, retry } = usePredictions([match], { userId });
+  const { data: predictions, isStale, errorCode, retry } = usePredictions([match], { userId });
 
   // After the lock a failed edit can never be saved, so the stored prediction is shown again.
   const draft = latestDraft?.status === 'FAILED' && !isOpen ? undefined : latestDraft;
   const scoresByPool = { ...indexScoresByPool(predictions ?? []), ...draft?.scoresByPool };
   const coverage = getPredictionCoverage(scoresByPool, poolIds);
+  // Stale predictions lack a draft that was saved while the app was in the background.
+  const isScoreCurrent = predictions !== undefined && (!isStale || draft !== undefined);
 
   function getStatus(): PredictionStatus {
     if (draft?.status === 'FAILED') return 'FAILED';
@@ -67,7 +69,7 @@ export function usePredictionEditor(
     status: getStatus(),
     hasConflict: coverage === 'CONFLICTING',
     // An edit made before the stored predictions have loaded could overwrite them unseen.
-    isEditable: isOpen && isConnected && predictions !== undefined && errorCode === null,
+    isEditable: isOpen && isConnected && isScoreCurrent && errorCode === null,
     canRetryLoad: isConnected && errorCode !== null,
     setScore(score) {
       playSelectionHaptic();
