@@ -6,6 +6,7 @@ import {
   pressButton,
   rejectCallable,
   stallCallable,
+  waitForProfile,
 } from '../sceneSteps';
 
 const SECRET = 'a'.repeat(64);
@@ -104,7 +105,15 @@ export const scenes = [
       await page.getByText(t('accounts.link.progress')).waitFor();
     },
   },
-  { name: 'email-link-signed-in', path: 'sign-in?token=unused', userId: 'test-free' },
+  {
+    name: 'email-link-signed-in',
+    path: '',
+    userId: 'test-free',
+    async prepare({ page }) {
+      await waitForProfile({ page });
+      await page.goto(new URL('/sign-in?token=unused', page.url()).href);
+    },
+  },
   { name: 'email-link-invalid', path: 'sign-in?token=truncated' },
   {
     name: 'email-link-used',
