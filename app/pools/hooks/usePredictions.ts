@@ -3,8 +3,8 @@ import { useCallback } from 'react';
 import type { Prediction } from '../../../domain/pools/prediction';
 import type { Match } from '../../../domain/tournament/match';
 import { useServices } from '../../../hooks/useServices';
-import type { Subscribe, Subscription } from '../../../hooks/useSubscription';
-import { subscribeToPredictions, type PredictionFilter } from '../../../lib/api/predictions';
+import type { ListenerSubscription, Subscribe } from '../../../hooks/useSubscription';
+import { type PredictionFilter, subscribeToPredictions } from '../../../lib/api/predictions';
 import { useScreenSubscription } from './useScreenSubscription';
 
 /** The predictions for `matches` by one user, in one pool, or both. */
