@@ -1,6 +1,7 @@
 import eslint from '@eslint/js';
-import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
+import reactHooks from 'eslint-plugin-react-hooks';
+import simpleImportSort from 'eslint-plugin-simple-import-sort';
 import typescriptEslint from 'typescript-eslint';
 
 const APP_LAYERS = ['app', 'components', 'hooks', 'store', 'lib'];
@@ -69,7 +70,9 @@ export default defineConfig(
   eslint.configs.recommended,
   typescriptEslint.configs.recommended,
   {
+    plugins: { 'simple-import-sort': simpleImportSort },
     rules: {
+      'simple-import-sort/imports': 'error',
       eqeqeq: 'error',
       '@typescript-eslint/no-empty-object-type': [
         'error',

@@ -2,11 +2,11 @@ import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import {
+  type PropsWithChildren,
+  type ReactElement,
   useEffect,
   useLayoutEffect,
   useState,
-  type PropsWithChildren,
-  type ReactElement,
 } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { useColorScheme } from 'react-native';

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING } from '../constants/theme';
 import {
-  MAX_REPORTED_TEXT_LENGTH,
   type AbuseReportRequest,
+  MAX_REPORTED_TEXT_LENGTH,
 } from '../domain/moderation/abuseReport';
 import { truncateText } from '../domain/text';
 import { useServices } from '../hooks/useServices';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet, Text, type TextProps } from 'react-native';
 
-import { MAX_FONT_SCALE, TYPOGRAPHY, type ColorName, type TextVariant } from '../constants/theme';
+import { type ColorName, MAX_FONT_SCALE, type TextVariant, TYPOGRAPHY } from '../constants/theme';
 import { useTheme } from '../hooks/useTheme';
 
 interface AppTextProps extends TextProps {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ACCENT_FILLS, applyOpacity, RADIUS, SPACING, type Accent } from '../constants/theme';
+import { type Accent, ACCENT_FILLS, applyOpacity, RADIUS, SPACING } from '../constants/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { SpringPressable } from './SpringPressable';

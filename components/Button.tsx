@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
-import { ACCENT_FILLS, RADIUS, SPACING, type Accent, type ColorName } from '../constants/theme';
+import { type Accent, ACCENT_FILLS, type ColorName, RADIUS, SPACING } from '../constants/theme';
 import { useControlColor } from '../hooks/useControlColor';
 import { useTheme } from '../hooks/useTheme';
 import { AppText } from './AppText';

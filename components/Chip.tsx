@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { ACCENT_FILLS, RADIUS, SPACING, type Accent, type ColorName } from '../constants/theme';
+import { type Accent, ACCENT_FILLS, type ColorName, RADIUS, SPACING } from '../constants/theme';
 import { useControlColor } from '../hooks/useControlColor';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { IllustrationName } from '../constants/illustrations';
-import { SPACING, type Accent } from '../constants/theme';
+import { type Accent, SPACING } from '../constants/theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Illustration } from './Illustration';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Icon } from './Icon';
 import { ACCENT_FILLS } from '../constants/theme';
 import type { MatchEvent } from '../domain/tournament/matchEvent';
+import { Icon } from './Icon';
 
 interface EventIconProps {
   type: MatchEvent['type'];

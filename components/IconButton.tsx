@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { MIN_TOUCH_SIZE, RADIUS, type ColorName } from '../constants/theme';
+import { type ColorName, MIN_TOUCH_SIZE, RADIUS } from '../constants/theme';
 import { useControlColor } from '../hooks/useControlColor';
 import { Icon, type IconName } from './Icon';
 import { SpringPressable } from './SpringPressable';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ACCENT_FILLS, applyOpacity, type Accent } from '../constants/theme';
+import { type Accent, ACCENT_FILLS, applyOpacity } from '../constants/theme';
 import { Icon, type IconName } from './Icon';
 
 interface IconTileProps {

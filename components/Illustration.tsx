@@ -1,7 +1,7 @@
-import { useId, type ReactElement } from 'react';
+import { type ReactElement, useId } from 'react';
 import Svg, { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
-import { ILLUSTRATIONS, type IllustrationName } from '../constants/illustrations';
+import { type IllustrationName, ILLUSTRATIONS } from '../constants/illustrations';
 import { ACCENT_FILLS, ACCENT_GRADIENTS } from '../constants/theme';
 import { useTheme } from '../hooks/useTheme';
 

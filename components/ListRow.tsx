@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING, type ColorName } from '../constants/theme';
+import { type ColorName, SPACING } from '../constants/theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { SpringPressable } from './SpringPressable';

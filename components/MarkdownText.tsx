@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../constants/theme';
-import { parseMarkdown, type MarkdownBlock } from '../domain/assistant/markdown';
+import { type MarkdownBlock, parseMarkdown } from '../domain/assistant/markdown';
 import { AppText } from './AppText';
 
 function Block({ block, isFirst }: { block: MarkdownBlock; isFirst: boolean }): ReactElement {

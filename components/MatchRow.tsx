@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../constants/theme';
 import { getTeamId, isMatchInPlay, type Match, type Side } from '../domain/tournament/match';
-import { useMatchDescription } from '../hooks/useMatchDescription';
 import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
+import { useMatchDescription } from '../hooks/useMatchDescription';
 import { usePushScreen } from '../hooks/usePushScreen';
 import { useScoreText } from '../hooks/useScoreText';
 import { useSideName } from '../hooks/useSideName';

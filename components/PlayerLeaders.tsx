@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, type ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
-  rankPlayers,
   type LeaderStatistic,
   type PlayerLeader,
+  rankPlayers,
 } from '../domain/standings/playerLeaders';
 import { useAppSelector } from '../hooks/useStore';
 import { useTeamName } from '../hooks/useTeamName';

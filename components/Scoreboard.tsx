@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../constants/theme';
-import { getTeamId, isMatchInPlay, SIDES, type Match, type Side } from '../domain/tournament/match';
+import { getTeamId, isMatchInPlay, type Match, type Side, SIDES } from '../domain/tournament/match';
 import { useScoreText } from '../hooks/useScoreText';
 import { useTeamName } from '../hooks/useTeamName';
 import { formatScorerLines } from '../lib/i18n/goalLabels';

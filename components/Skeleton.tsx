@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, StyleSheet, View, type DimensionValue } from 'react-native';
+import { Animated, type DimensionValue, StyleSheet, View } from 'react-native';
 
 import { applyOpacity, RADIUS, SPACING } from '../constants/theme';
 import { usePulseOpacity } from '../hooks/usePulseOpacity';

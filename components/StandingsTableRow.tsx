@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import {
+  type ColorName,
   MIN_TOUCH_SIZE,
   RADIUS,
   SPACING,
-  type ColorName,
   type TextVariant,
 } from '../constants/theme';
 import { getGoalDifference } from '../domain/standings/groupTable';

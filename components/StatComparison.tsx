@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ACCENT_FILLS, RADIUS, SIDE_ACCENTS, SPACING } from '../constants/theme';
-import { SIDES, type Side } from '../domain/tournament/match';
+import { type Side, SIDES } from '../domain/tournament/match';
 import type { TeamStats } from '../domain/tournament/matchDetails';
 import { useFormatters } from '../hooks/useFormatters';
 import { useTheme } from '../hooks/useTheme';

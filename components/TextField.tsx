@@ -1,4 +1,4 @@
-import { useState, type ComponentPropsWithRef, type ReactElement } from 'react';
+import { type ComponentPropsWithRef, type ReactElement, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { ACCENT_FILLS, MAX_FONT_SCALE, RADIUS, SPACING } from '../constants/theme';

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { Animated, StyleSheet } from 'react-native';
 
 import { ACCENT_FILLS, DURATION_MS, RADIUS, SPACING } from '../constants/theme';

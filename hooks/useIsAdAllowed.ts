@@ -7,7 +7,7 @@ import { selectProfile } from '../store/session';
 import { useIsPremium } from './useIsPremium';
 import { useServices } from './useServices';
 import { useAppSelector } from './useStore';
-import { useSubscription, type Subscribe } from './useSubscription';
+import { type Subscribe, useSubscription } from './useSubscription';
 
 /** False until Authentication has restored its session, since the profile can arrive later. */
 function useIsGuest(): boolean {

@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react';
 
-import { THEMES, type Theme } from '../constants/theme';
+import { type Theme, THEMES } from '../constants/theme';
 
 export const ThemeContext = createContext<Theme>(THEMES.dark);
 

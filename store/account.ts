@@ -1,7 +1,7 @@
 import { SECOND_MS } from '../domain/time';
 import { isAppleAccount, revokeAppleAuthorization } from '../lib/api/appleAuthorization';
 import { endAuthSession } from '../lib/api/auth';
-import { deleteMyData, updateProfile, type ProfileUpdate } from '../lib/api/profile';
+import { deleteMyData, type ProfileUpdate, updateProfile } from '../lib/api/profile';
 import type { AppServices } from '../lib/services/AppServices';
 import { applyTimeout } from '../lib/timeout';
 import type { AppThunk } from './createStore';

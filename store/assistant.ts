@@ -2,13 +2,13 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as z from 'zod';
 
 import {
+  type ChatMessage,
   chatMessageSchema,
   MAX_CHAT_MESSAGE_COUNT,
-  type ChatMessage,
 } from '../domain/assistant/chatMessage';
 import type { AskResponse } from '../domain/assistant/requests';
 import { indexById } from '../domain/collections';
-import { errorCodeSchema, type ErrorCode } from '../domain/errors';
+import { type ErrorCode, errorCodeSchema } from '../domain/errors';
 import type { CacheFormat } from '../lib/cache';
 import { clearSession } from './session';
 

@@ -5,12 +5,12 @@ import { getDeviceTimeZone } from '../lib/device/locale';
 import {
   clearMessages,
   failQuestion,
+  type Question,
   receiveAnswer,
   selectChatMessages,
   selectRemainingQuestionCount,
   setRemainingQuestionCount,
   startQuestion,
-  type Question,
 } from './assistant';
 import type { AppThunk } from './createStore';
 import { selectUserId } from './session';

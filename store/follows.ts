@@ -1,7 +1,7 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as z from 'zod';
 
-import { followSchema, type Follow } from '../domain/follows/follow';
+import { type Follow, followSchema } from '../domain/follows/follow';
 import type { CacheFormat } from '../lib/cache';
 import { clearSession } from './session';
 

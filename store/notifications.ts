@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as z from 'zod';
 
-import { pushTokenSchema, type PushToken } from '../domain/notifications/push';
+import { type PushToken, pushTokenSchema } from '../domain/notifications/push';
 import type { CacheFormat } from '../lib/cache';
 import { PUSH_PERMISSIONS, type PushPermission } from '../lib/services/PushGateway';
 

@@ -1,6 +1,6 @@
 import type { Middleware } from '@reduxjs/toolkit';
 
-import { readCacheEntry, writeCacheEntry, type CacheFormat } from '../lib/cache';
+import { type CacheFormat, readCacheEntry, writeCacheEntry } from '../lib/cache';
 import { assistantCacheFormat } from './assistant';
 import { followsCacheFormat } from './follows';
 import { matchContentCacheFormat } from './matchContent';

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as z from 'zod';
 
-import { scoreSchema, type Score } from '../domain/tournament/match';
+import { type Score, scoreSchema } from '../domain/tournament/match';
 import type { CacheFormat } from '../lib/cache';
 import { clearSession } from './session';
 

@@ -4,7 +4,7 @@ import {
   type ScoresByPool,
 } from '../domain/pools/predictionEditing';
 import type { FirebaseClient } from '../lib/api/client';
-import { fetchPredictions, savePredictions, type PredictionTarget } from '../lib/api/predictions';
+import { fetchPredictions, type PredictionTarget, savePredictions } from '../lib/api/predictions';
 import type { AppThunk } from './createStore';
 import { removeDraft, selectDraft, setDraftStatus } from './predictionDrafts';
 import { selectProfile } from './session';

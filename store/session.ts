@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as z from 'zod';
 
-import { userSchema, type User } from '../domain/accounts/user';
+import { type User, userSchema } from '../domain/accounts/user';
 import { followTargetSchema } from '../domain/follows/follow';
 import type { CacheFormat } from '../lib/cache';
 

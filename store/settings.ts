@@ -1,8 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as z from 'zod';
 
-import { themePreferenceSchema, type ThemePreference } from '../domain/accounts/user';
-import { languageSchema, type Language } from '../domain/language';
+import { type ThemePreference, themePreferenceSchema } from '../domain/accounts/user';
+import { type Language, languageSchema } from '../domain/language';
 import type { CacheFormat } from '../lib/cache';
 import { getDeviceLanguage } from '../lib/device/locale';
 

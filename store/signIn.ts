@@ -1,4 +1,4 @@
-import { signInSecretSchema, type SignInProof } from '../domain/accounts/emailSignIn';
+import { type SignInProof, signInSecretSchema } from '../domain/accounts/emailSignIn';
 import { DomainError } from '../domain/errors';
 import { SECOND_MS } from '../domain/time';
 import {

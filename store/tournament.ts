@@ -3,12 +3,12 @@ import { createSelector } from '@reduxjs/toolkit';
 import {
   compareByKickoff,
   isMatchInPlay,
-  matchSchema,
   type Match,
+  matchSchema,
 } from '../domain/tournament/match';
-import { playerSchema, type Player } from '../domain/tournament/player';
+import { type Player, playerSchema } from '../domain/tournament/player';
 import { standingRowSchema } from '../domain/tournament/standingRow';
-import { teamSchema, type Team } from '../domain/tournament/team';
+import { type Team, teamSchema } from '../domain/tournament/team';
 import type { RootState } from './rootReducer';
 import { createSyncedCollection } from './syncedCollection';
 

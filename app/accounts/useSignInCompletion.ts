@@ -1,4 +1,4 @@
-import { CommonActions, useNavigation, type NavigationState } from '@react-navigation/native';
+import { CommonActions, type NavigationState, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';

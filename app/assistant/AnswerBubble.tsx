@@ -8,7 +8,7 @@ import { Icon, type IconName } from '../../components/Icon';
 import { MarkdownText } from '../../components/MarkdownText';
 import { Skeleton } from '../../components/Skeleton';
 import { SpringPressable } from '../../components/SpringPressable';
-import { MIN_TOUCH_SIZE, SPACING, type ColorName } from '../../constants/theme';
+import { type ColorName, MIN_TOUCH_SIZE, SPACING } from '../../constants/theme';
 import type { ChatMessage } from '../../domain/assistant/chatMessage';
 import { AnswerCardRow } from './AnswerCardRow';
 

@@ -1,5 +1,5 @@
 import { nanoid } from '@reduxjs/toolkit';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 
@@ -8,13 +8,13 @@ import { TabHeader } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import {
+  type Question,
   recordConsent,
   selectChatMessages,
   selectHasConsented,
   selectIsAnswering,
   selectPendingQuestion,
   selectRemainingQuestionCount,
-  type Question,
 } from '../../store/assistant';
 import { sendQuestion } from '../../store/assistantRequests';
 import { selectIsOnline } from '../../store/device';

@@ -1,10 +1,10 @@
-import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import {
   FlatList,
-  StyleSheet,
-  View,
   type LayoutChangeEvent,
   type ListRenderItemInfo,
+  StyleSheet,
+  View,
 } from 'react-native';
 
 import { AbuseReportSheet } from '../../components/AbuseReportSheet';
@@ -13,11 +13,11 @@ import { SPACING } from '../../constants/theme';
 import type { ChatMessage } from '../../domain/assistant/chatMessage';
 import { useAppSelector } from '../../hooks/useStore';
 import {
+  type Question,
   selectChatMessages,
   selectIsAnswering,
   selectPendingQuestion,
   selectRemainingQuestionCount,
-  type Question,
 } from '../../store/assistant';
 import { selectIsMotionReduced } from '../../store/device';
 import { AnswerBubble } from './AnswerBubble';

@@ -7,7 +7,7 @@ import { useClockValue } from '../../hooks/useClock';
 import { useIsPremium } from '../../hooks/useIsPremium';
 import { useServices } from '../../hooks/useServices';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { useSubscription, type Subscribe, type Subscription } from '../../hooks/useSubscription';
+import { type Subscribe, type Subscription, useSubscription } from '../../hooks/useSubscription';
 import { subscribeToChatHistory } from '../../lib/api/assistant';
 import { receiveHistory, setRemainingQuestionCount } from '../../store/assistant';
 import { refreshQuota } from '../../store/assistantRequests';

@@ -11,7 +11,7 @@ import { useAppSelector } from '../../hooks/useStore';
 import { selectFollows } from '../../store/follows';
 import { selectLanguage } from '../../store/settings';
 import { selectPlayersById, selectTeamsById } from '../../store/tournament';
-import { FavouriteCard, type Favourite } from './FavouriteCard';
+import { type Favourite, FavouriteCard } from './FavouriteCard';
 
 /** The follows in name order, without any whose target is no longer in the tournament. */
 function useFavourites(): Favourite[] {

@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 import type { Follow } from '../../domain/follows/follow';
 import { useServices } from '../../hooks/useServices';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { useSubscription, type Subscribe, type Subscription } from '../../hooks/useSubscription';
+import { type Subscribe, type Subscription, useSubscription } from '../../hooks/useSubscription';
 import { subscribeToFollows } from '../../lib/api/follows';
 import { setFollows } from '../../store/follows';
 import { selectUserId } from '../../store/session';

@@ -1,12 +1,12 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type ScrollView } from 'react-native';
+import { type ScrollView, StyleSheet, View } from 'react-native';
 
 import { ConnectionBanner } from '../../components/ConnectionBanner';
 import { NotFoundScreen } from '../../components/NotFoundScreen';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
-import { SegmentedControl, type Option } from '../../components/SegmentedControl';
+import { type Option, SegmentedControl } from '../../components/SegmentedControl';
 import { SPACING } from '../../constants/theme';
 import type { Match } from '../../domain/tournament/match';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';

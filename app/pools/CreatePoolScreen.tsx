@@ -11,7 +11,7 @@ import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
 import { MAX_POOL_MEMBER_COUNT } from '../../domain/pools/pool';
-import { createPoolRequestSchema, type CreatePoolRequest } from '../../domain/pools/requests';
+import { type CreatePoolRequest, createPoolRequestSchema } from '../../domain/pools/requests';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useServices } from '../../hooks/useServices';
 import { useAppSelector } from '../../hooks/useStore';
@@ -19,8 +19,8 @@ import { createPool } from '../../lib/api/pools';
 import { playSuccessHaptic } from '../../lib/device/haptics';
 import { selectUserId } from '../../store/session';
 import type { StackScreenProps } from '../navigation/routes';
-import { PoolNameField } from './forms/PoolNameField';
 import { PoolFormScreen } from './forms/PoolFormScreen';
+import { PoolNameField } from './forms/PoolNameField';
 import { useIsConnected } from './hooks/useIsConnected';
 import { GuestScreen } from './states/GuestState';
 

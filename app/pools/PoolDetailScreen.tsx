@@ -1,5 +1,5 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback, useState, type ReactElement } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
@@ -19,7 +19,7 @@ import { LiveMatchLink } from './leaderboard/LiveMatchLink';
 import { WinnerCard } from './leaderboard/WinnerCard';
 import { ExactHitConfetti } from './results/ExactHitConfetti';
 import { PoolConnectionBanner } from './states/PoolConnectionBanner';
-import { PoolLoader, type LoadedPool } from './states/PoolLoader';
+import { type LoadedPool, PoolLoader } from './states/PoolLoader';
 
 const RANKING_VIEWS = ['provisional', 'confirmed'] as const;
 type RankingView = (typeof RANKING_VIEWS)[number];

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Header } from '../../components/Header';
@@ -8,10 +8,10 @@ import { SectionHeader } from '../../components/SectionHeader';
 import type { StackScreenProps } from '../navigation/routes';
 import { InviteCard } from './InviteCard';
 import { MemberManagementList } from './settings/MemberManagementList';
-import { PoolActions, type ExitPool } from './settings/PoolActions';
+import { type ExitPool, PoolActions } from './settings/PoolActions';
 import { RenamePoolForm } from './settings/RenamePoolForm';
 import { PoolConnectionBanner } from './states/PoolConnectionBanner';
-import { PoolLoader, type LoadedPool } from './states/PoolLoader';
+import { type LoadedPool, PoolLoader } from './states/PoolLoader';
 
 interface PoolSettingsProps extends LoadedPool {
   exitPool: ExitPool;

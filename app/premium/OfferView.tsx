@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -13,7 +13,7 @@ import { NoticeCard } from './NoticeCard';
 import { PlanPicker, PlanPickerSkeleton } from './PlanPicker';
 import { PremiumLayout } from './PremiumLayout';
 import { SubscriptionTerms } from './SubscriptionTerms';
-import { usePurchaseFlow, type PurchaseFlow } from './usePurchaseFlow';
+import { type PurchaseFlow, usePurchaseFlow } from './usePurchaseFlow';
 import { useStoreOffer } from './useStoreOffer';
 
 function PurchaseActions({ plan, flow }: { plan: Plan; flow: PurchaseFlow }): ReactElement {

@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 import { DomainError } from '../../domain/errors';
 import type { Purchase } from '../../domain/premium/purchase';
 import { useServices } from '../../hooks/useServices';
-import { useSubscription, type Subscribe, type Subscription } from '../../hooks/useSubscription';
+import { type Subscribe, type Subscription, useSubscription } from '../../hooks/useSubscription';
 import type { Billing, Plan } from '../../lib/services/Billing';
 
 interface StoreOffer {

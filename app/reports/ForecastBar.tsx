@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { ACCENT_FILLS, RADIUS, SIDE_ACCENTS, SPACING } from '../../constants/theme';
-import { roundToPercentages, type OutcomeProbabilities } from '../../domain/forecast/forecast';
+import { type OutcomeProbabilities, roundToPercentages } from '../../domain/forecast/forecast';
 import type { Match } from '../../domain/tournament/match';
 import { useTeamName } from '../../hooks/useTeamName';
 import { useTheme } from '../../hooks/useTheme';

@@ -10,7 +10,7 @@ import { Header } from '../../components/Header';
 import { NotFoundScreen } from '../../components/NotFoundScreen';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
-import { reportKindSchema, type ReportKind } from '../../domain/reports/aiReport';
+import { type ReportKind, reportKindSchema } from '../../domain/reports/aiReport';
 import type { Match } from '../../domain/tournament/match';
 import { useIsPremium } from '../../hooks/useIsPremium';
 import { useAppSelector } from '../../hooks/useStore';

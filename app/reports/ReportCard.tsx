@@ -5,7 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import type { IconName } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
-import { SPACING, type Accent } from '../../constants/theme';
+import { type Accent, SPACING } from '../../constants/theme';
 
 interface ReportCardProps {
   icon: IconName;

@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 
 import type { Forecast } from '../../domain/forecast/forecast';
 import { useServices } from '../../hooks/useServices';
-import { useSubscription, type Subscribe, type Subscription } from '../../hooks/useSubscription';
+import { type Subscribe, type Subscription, useSubscription } from '../../hooks/useSubscription';
 import { subscribeToForecast } from '../../lib/api/forecasts';
 
 /** Requires Premium. `data` is null while the match has no forecast. */

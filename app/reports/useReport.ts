@@ -1,15 +1,15 @@
 import { useCallback } from 'react';
 
 import {
+  type AiReport,
   getReportId,
   getSourceKey,
-  type AiReport,
   type ReportKind,
 } from '../../domain/reports/aiReport';
 import type { Match } from '../../domain/tournament/match';
 import { useServices } from '../../hooks/useServices';
 import { useAppSelector } from '../../hooks/useStore';
-import { useSubscription, type Subscribe, type Subscription } from '../../hooks/useSubscription';
+import { type Subscribe, type Subscription, useSubscription } from '../../hooks/useSubscription';
 import { subscribeToReport } from '../../lib/api/reports';
 import { selectLanguage } from '../../store/settings';
 

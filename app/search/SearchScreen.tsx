@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { ConnectionBanner } from '../../components/ConnectionBanner';
 import { Header } from '../../components/Header';

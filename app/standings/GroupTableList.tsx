@@ -1,6 +1,6 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type NativeScrollEvent, type ScrollView } from 'react-native';
+import { type NativeScrollEvent, type ScrollView, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { GroupTable } from '../../components/GroupTable';

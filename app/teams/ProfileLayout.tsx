@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { AppText } from '../../components/AppText';
 import { ConnectionBanner } from '../../components/ConnectionBanner';

@@ -1,11 +1,11 @@
-import { useMemo, type ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
-import { RADIUS, SPACING, type ColorName } from '../../constants/theme';
+import { type ColorName, RADIUS, SPACING } from '../../constants/theme';
 import { THIRD_PLACED_QUALIFIER_COUNT } from '../../domain/standings/thirdPlacedTeams';
 import {
   computeTopTwoScenarios,

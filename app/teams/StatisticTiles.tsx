@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { RADIUS, SPACING, type ColorName } from '../../constants/theme';
+import { type ColorName, RADIUS, SPACING } from '../../constants/theme';
 import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useTheme } from '../../hooks/useTheme';
 

@@ -11,8 +11,8 @@ import {
 } from 'firebase/firestore';
 
 import {
-  pushPayloadSchema,
   type PushPayload,
+  pushPayloadSchema,
   type PushTarget,
   type PushToken,
 } from '../../domain/notifications/push';

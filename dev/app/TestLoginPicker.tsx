@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 
 import type { IconName } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';

@@ -5,7 +5,7 @@ import { DEV_SMTP_PORT } from '../mail/mailPort';
 import { startMailServer } from '../mail/mailServer';
 import { buildDevFunctions, startEmulators, startExpo, waitForEmulators } from './devProcesses';
 import { BACKEND_PORTS, connectToEmulators } from './emulatorAdmin';
-import { parseDevOptions, type DevOptions } from './options';
+import { type DevOptions, parseDevOptions } from './options';
 import { assertInstalled, assertPortAvailable, PREREQUISITES } from './prerequisites';
 import { ProcessSupervisor, waitForExit } from './ProcessSupervisor';
 import { runCommand } from './runCommand';

@@ -4,7 +4,7 @@ import { createInterface } from 'node:readline';
 
 import devConfig from '../../firebase.dev.json';
 import { DEV_PROJECT_ID, EMULATOR_PORTS, METRO_PORT } from '../emulators';
-import { waitForExit, type ProcessSupervisor } from './ProcessSupervisor';
+import { type ProcessSupervisor, waitForExit } from './ProcessSupervisor';
 
 const DEV_CONFIG_PATH = 'firebase.dev.json';
 const LAN_CONFIG_PATH = 'firebase.lan.json';

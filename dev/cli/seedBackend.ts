@@ -1,6 +1,6 @@
 import { deriveTournament } from '../../domain/feed/deriveTournament';
-import { scoreMatch } from '../../functions/src/pools/scoreMatch';
 import { cloudTaskQueue } from '../../functions/src/common/taskQueue';
+import { scoreMatch } from '../../functions/src/pools/scoreMatch';
 import { refreshTournament } from '../../functions/src/tournament/refreshTournament';
 import { seedDemoData } from '../demo/seedDemoData';
 import { buildReplayDocument } from '../replay/buildReplayDocument';

@@ -1,5 +1,5 @@
 import { chunk } from 'es-toolkit';
-import { getFirestore, type DocumentReference } from 'firebase-admin/firestore';
+import { type DocumentReference, getFirestore } from 'firebase-admin/firestore';
 
 import { encodeDocument } from '../../functions/src/common/documents';
 

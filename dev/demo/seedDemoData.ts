@@ -22,9 +22,9 @@ import {
   DEMO_FANS,
   DEMO_FOLLOWS,
   DEMO_POOLS,
-  getDemoPoolIds,
   type DemoFan,
   type DemoPool,
+  getDemoPoolIds,
 } from './demoFans';
 import { buildDemoPredictions } from './demoPredictions';
 

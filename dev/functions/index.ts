@@ -1,5 +1,5 @@
-import { createFunctions } from '../../functions/src/createFunctions';
 import { cloudTaskQueue } from '../../functions/src/common/taskQueue';
+import { createFunctions } from '../../functions/src/createFunctions';
 import { initializeDevAdminApp } from '../adminApp';
 import { createDevAccountServices } from './accounts/devServices';
 import { createDevAssistantServices } from './assistant/devServices';

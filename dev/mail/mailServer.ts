@@ -1,7 +1,7 @@
 import type { ParsedMail } from 'mailparser';
 
 import { DEV_SMTP_PORT } from './mailPort';
-import { startSmtpReceiver, type SmtpReceiver } from './smtpReceiver';
+import { type SmtpReceiver, startSmtpReceiver } from './smtpReceiver';
 
 interface SignInMailFields {
   recipient?: string;

@@ -1,7 +1,7 @@
 import { DAY_MS } from '../../domain/time';
 import {
-  tournamentSnapshotSchema,
   type TournamentSnapshot,
+  tournamentSnapshotSchema,
 } from '../../domain/tournament/snapshot';
 import { getFinalResults } from '../../functions/src/tournament/finalResults';
 import { buildTournamentAt } from './buildTournamentAt';

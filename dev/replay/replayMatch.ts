@@ -1,5 +1,5 @@
 import { compareByMatchClock } from '../../domain/feed/eventIdentity';
-import { feedMatchSchema, type FeedMatch } from '../../domain/feed/feedDocument';
+import { type FeedMatch, feedMatchSchema } from '../../domain/feed/feedDocument';
 import { countBySide } from '../../domain/feed/feedScore';
 import { MINUTE_MS } from '../../domain/time';
 import { isGoalEvent } from '../../domain/tournament/matchEvent';

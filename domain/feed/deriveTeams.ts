@@ -1,5 +1,5 @@
 import { SIDES } from '../tournament/match';
-import { teamStatsSchema, type TeamStats } from '../tournament/matchDetails';
+import { type TeamStats, teamStatsSchema } from '../tournament/matchDetails';
 import type { Team } from '../tournament/team';
 import type { FeedMatch, FeedTeam } from './feedDocument';
 

@@ -1,4 +1,4 @@
-import { isMatchInPlay, SIDES, type Score } from '../tournament/match';
+import { isMatchInPlay, type Score, SIDES } from '../tournament/match';
 import { isGoalEvent } from '../tournament/matchEvent';
 import type { FeedEvent, FeedIssue, FeedMatch } from './feedDocument';
 import { countBySide, getFeedRunningScore } from './feedScore';

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { feedDocumentSchema, type FeedDocument, type FeedIssue } from './feedDocument';
+import { type FeedDocument, feedDocumentSchema, type FeedIssue } from './feedDocument';
 import { listMatchFieldIssues } from './matchFieldIssues';
 import { listDocumentReferenceIssues, listMatchReferenceIssues } from './referenceIssues';
 

@@ -1,6 +1,6 @@
 import { getRunningScore, getTeamId, type Match, type Score, type Side } from '../tournament/match';
 import type { GoalRates } from './goalsModel';
-import { samplePoisson, type RandomGenerator } from './random';
+import { type RandomGenerator, samplePoisson } from './random';
 
 const HALF_TIME_MINUTE = 45;
 const FULL_TIME_MINUTE = 90;

@@ -1,6 +1,6 @@
 import { resolveKnockoutTeams } from '../bracket/resolveKnockoutTeams';
 import type { GroupTeam } from '../standings/groupTable';
-import { isMatchRemaining, STAGES, type Match } from '../tournament/match';
+import { isMatchRemaining, type Match, STAGES } from '../tournament/match';
 import { createRandomGenerator } from './random';
 import { simulateMatch } from './simulateMatch';
 import { computeMatchGoalRates, computeRatings } from './tournamentRatings';

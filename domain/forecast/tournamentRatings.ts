@@ -1,11 +1,11 @@
 import fittedModel from '../../data/forecast/model.json';
-import { compareByKickoff, SIDES, type Match } from '../tournament/match';
+import { compareByKickoff, type Match, SIDES } from '../tournament/match';
 import {
   computeGoalRates,
-  updateRatings,
   type GoalRates,
   type RatedFixture,
   type TeamRating,
+  updateRatings,
 } from './goalsModel';
 
 type RatingsByTeamId = Record<string, TeamRating>;

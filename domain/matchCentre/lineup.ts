@@ -1,4 +1,4 @@
-import { POSITIONS, type Player } from '../tournament/player';
+import { type Player, POSITIONS } from '../tournament/player';
 
 const MAX_ROW_LENGTH = 5;
 const GENERATIONAL_SUFFIX_PATTERN = /^(J[uú]nior|Jr\.?)$/;

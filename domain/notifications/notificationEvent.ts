@@ -2,11 +2,11 @@ import {
   getRunningScore,
   getTeamId,
   isMatchInPlay,
-  SIDES,
   type Match,
   type MatchGoal,
   type Score,
   type Side,
+  SIDES,
 } from '../tournament/match';
 
 interface StatusEvent {

@@ -2,7 +2,7 @@ import { HOUR_MS, MINUTE_MS } from '../time';
 import { getRunningScore, isMatchInPlay, type Match, type Score } from '../tournament/match';
 import type { Membership } from './membership';
 import type { Prediction } from './prediction';
-import { rankMembers, type RankedMember } from './ranking';
+import { type RankedMember, rankMembers } from './ranking';
 import { computeFinalPoints, computeTotals, isPredictionCounted, scorePrediction } from './scoring';
 
 const MAX_SCORING_DELAY_MS = 5 * MINUTE_MS;

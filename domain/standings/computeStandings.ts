@@ -1,7 +1,7 @@
 import { groupBy } from '../collections';
 import { isMatchInPlay, type Match } from '../tournament/match';
 import type { StandingRow } from '../tournament/standingRow';
-import { getGroupResult, rankGroup, type GroupTeam } from './groupTable';
+import { getGroupResult, type GroupTeam, rankGroup } from './groupTable';
 
 function buildRows(teams: readonly GroupTeam[], countedMatches: readonly Match[]): StandingRow[] {
   const teamsByGroup = groupBy(teams, (team) => team.group);

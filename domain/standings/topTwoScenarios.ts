@@ -3,10 +3,10 @@ import type { Outcome } from '../tournament/teamResults';
 import { isRemainingGroupMatch } from './computeStandings';
 import {
   getGroupResult,
-  partitionByHeadToHead,
-  rankGroup,
   type GroupResult,
   type GroupTeam,
+  partitionByHeadToHead,
+  rankGroup,
   type TeamRecord,
 } from './groupTable';
 import { DIRECT_QUALIFIER_COUNT } from './thirdPlacedTeams';

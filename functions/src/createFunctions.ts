@@ -1,8 +1,9 @@
-import { createAccountFunctions, type AccountServices } from './accounts/createAccountFunctions';
+import { type AccountServices, createAccountFunctions } from './accounts/createAccountFunctions';
 import {
-  createAssistantFunctions,
   type AssistantServices,
+  createAssistantFunctions,
 } from './assistant/createAssistantFunctions';
+import type { FunctionGroup } from './common/functionGroup';
 import { createModerationFunctions } from './moderation/createModerationFunctions';
 import {
   createNotificationFunctions,
@@ -15,7 +16,6 @@ import {
   createTournamentFunctions,
   type TournamentServices,
 } from './tournament/createTournamentFunctions';
-import type { FunctionGroup } from './common/functionGroup';
 
 type FunctionServices = TournamentServices &
   AccountServices &

@@ -2,9 +2,9 @@ import { collection, limit, orderBy, query, where } from 'firebase/firestore';
 import { httpsCallable } from 'firebase/functions';
 
 import {
+  type ChatMessage,
   chatMessageSchema,
   MAX_CHAT_MESSAGE_COUNT,
-  type ChatMessage,
 } from '../../domain/assistant/chatMessage';
 import type { AssistantQuota } from '../../domain/assistant/quota';
 import type { AskRequest, AskResponse } from '../../domain/assistant/requests';
@@ -12,7 +12,7 @@ import { DomainError } from '../../domain/errors';
 import { SECOND_MS } from '../../domain/time';
 import { callFunction } from './callFunction';
 import type { FirebaseClient } from './client';
-import { subscribeToQuery, type Observer, type Unsubscribe } from './subscriptions';
+import { type Observer, subscribeToQuery, type Unsubscribe } from './subscriptions';
 
 /** `stream()` has no timeout. This one exceeds the server's model timeout plus a cold start. */
 const CHUNK_TIMEOUT_MS = 45 * SECOND_MS;

@@ -1,12 +1,12 @@
 import { FirebaseError } from 'firebase/app';
 import {
+  type AuthCredential,
   GoogleAuthProvider,
   OAuthProvider,
   onAuthStateChanged,
   signInWithCredential,
   signInWithCustomToken,
   signOut,
-  type AuthCredential,
 } from 'firebase/auth';
 
 import type {

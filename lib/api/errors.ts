@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { DomainError, errorCodeSchema, type ErrorCode } from '../../domain/errors';
+import { DomainError, type ErrorCode, errorCodeSchema } from '../../domain/errors';
 
 const callableErrorSchema = z.object({ details: z.object({ code: errorCodeSchema }) });
 // A callable request that gets no response differs from a server error only by its HTTP status 0.

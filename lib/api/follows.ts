@@ -1,8 +1,8 @@
 import { collection, deleteDoc, doc, query, setDoc, where } from 'firebase/firestore';
 
-import { followSchema, getFollowId, type Follow } from '../../domain/follows/follow';
+import { type Follow, followSchema, getFollowId } from '../../domain/follows/follow';
 import type { FirebaseClient } from './client';
-import { subscribeToQuery, type Observer, type Unsubscribe } from './subscriptions';
+import { type Observer, subscribeToQuery, type Unsubscribe } from './subscriptions';
 
 export function subscribeToFollows(
   { firestore }: FirebaseClient,

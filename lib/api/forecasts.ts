@@ -1,8 +1,8 @@
 import { doc } from 'firebase/firestore';
 
-import { forecastSchema, type Forecast } from '../../domain/forecast/forecast';
+import { type Forecast, forecastSchema } from '../../domain/forecast/forecast';
 import type { FirebaseClient } from './client';
-import { subscribeToDocument, type Observer, type Unsubscribe } from './subscriptions';
+import { type Observer, subscribeToDocument, type Unsubscribe } from './subscriptions';
 
 export function subscribeToForecast(
   { firestore }: FirebaseClient,

@@ -1,7 +1,7 @@
 import { collection, doc, limit, orderBy, query, updateDoc, where } from 'firebase/firestore';
 
-import { getMembershipId, membershipSchema, type Membership } from '../../domain/pools/membership';
-import { poolSchema, type Pool } from '../../domain/pools/pool';
+import { getMembershipId, type Membership, membershipSchema } from '../../domain/pools/membership';
+import { type Pool, poolSchema } from '../../domain/pools/pool';
 import { MAX_LEADERBOARD_SIZE, RANKING_ORDER } from '../../domain/pools/ranking';
 import type {
   CreatePoolRequest,
@@ -18,9 +18,9 @@ import { applyTimeout } from '../timeout';
 import { callFunction } from './callFunction';
 import type { FirebaseClient } from './client';
 import {
+  type Observer,
   subscribeToDocument,
   subscribeToQuery,
-  type Observer,
   type Unsubscribe,
 } from './subscriptions';
 

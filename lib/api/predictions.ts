@@ -2,18 +2,18 @@ import {
   collection,
   doc,
   getDocsFromServer,
+  type Query,
   query,
   serverTimestamp,
   where,
   writeBatch,
-  type Query,
 } from 'firebase/firestore';
 
-import { getPredictionId, predictionSchema, type Prediction } from '../../domain/pools/prediction';
+import { getPredictionId, type Prediction, predictionSchema } from '../../domain/pools/prediction';
 import type { ScoresByPool } from '../../domain/pools/predictionEditing';
 import type { FirebaseClient } from './client';
 import { combineSubscriptions } from './combineSubscriptions';
-import { parseSnapshot, subscribeToQuery, type Observer, type Unsubscribe } from './subscriptions';
+import { type Observer, parseSnapshot, subscribeToQuery, type Unsubscribe } from './subscriptions';
 
 /** The rules require the caller's `userId`, or a private `poolId` and matches that have started. */
 export interface PredictionFilter {

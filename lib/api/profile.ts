@@ -2,10 +2,10 @@ import { doc, getDoc, updateDoc } from 'firebase/firestore';
 import * as z from 'zod';
 
 import type { EnsureProfileRequest } from '../../domain/accounts/ensureProfileRequest';
-import { userSchema, type User } from '../../domain/accounts/user';
+import { type User, userSchema } from '../../domain/accounts/user';
 import { callFunction } from './callFunction';
 import type { FirebaseClient } from './client';
-import { subscribeToDocument, type Observer, type Unsubscribe } from './subscriptions';
+import { type Observer, subscribeToDocument, type Unsubscribe } from './subscriptions';
 
 /** The fields that the rules let a profile's owner write. */
 export type ProfileUpdate = Partial<

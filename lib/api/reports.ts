@@ -1,9 +1,9 @@
 import { doc } from 'firebase/firestore';
 
-import { aiReportSchema, type AiReport, type SummaryRequest } from '../../domain/reports/aiReport';
+import { type AiReport, aiReportSchema, type SummaryRequest } from '../../domain/reports/aiReport';
 import { callFunction } from './callFunction';
 import type { FirebaseClient } from './client';
-import { subscribeToDocument, type Observer, type Unsubscribe } from './subscriptions';
+import { type Observer, subscribeToDocument, type Unsubscribe } from './subscriptions';
 
 export function subscribeToReport(
   { firestore }: FirebaseClient,

@@ -1,7 +1,7 @@
 import {
-  onSnapshot,
   type DocumentReference,
   type DocumentSnapshot,
+  onSnapshot,
   type Query,
   type QuerySnapshot,
   type SnapshotMetadata,

@@ -5,17 +5,17 @@ import { DomainError } from '../../domain/errors';
 import { SECOND_MS } from '../../domain/time';
 import {
   FEED_STATUS_PATH,
-  feedStatusSchema,
   type FeedStatus,
+  feedStatusSchema,
 } from '../../domain/tournament/feedStatus';
-import { matchDetailsSchema, type MatchDetails } from '../../domain/tournament/matchDetails';
-import { matchEventSchema, type MatchEvent } from '../../domain/tournament/matchEvent';
+import { type MatchDetails, matchDetailsSchema } from '../../domain/tournament/matchDetails';
+import { type MatchEvent, matchEventSchema } from '../../domain/tournament/matchEvent';
 import type { FirebaseClient } from './client';
 import {
+  type Observer,
   parseSnapshot,
   subscribeToDocument,
   subscribeToQuery,
-  type Observer,
   type Unsubscribe,
 } from './subscriptions';
 

@@ -3,10 +3,10 @@ import * as Notifications from 'expo-notifications';
 
 import {
   ANDROID_CHANNEL_ID,
-  pushTargetSchema,
-  pushTokenSchema,
   type PushTarget,
+  pushTargetSchema,
   type PushToken,
+  pushTokenSchema,
 } from '../../domain/notifications/push';
 import type { PushGateway, PushPermission } from '../services/PushGateway';
 

@@ -1,6 +1,6 @@
 import { getCalendars, getLocales } from 'expo-localization';
 
-import { languageSchema, type Language } from '../../domain/language';
+import { type Language, languageSchema } from '../../domain/language';
 
 /** Returns the first of the device's preferred languages that the app supports, or English. */
 export function getDeviceLanguage(): Language {

@@ -1,9 +1,9 @@
 import {
   computeGoalRates,
-  updateRatings,
   type ModelParameters,
   type RatedFixture,
   type TeamRating,
+  updateRatings,
 } from '../../domain/forecast/goalsModel';
 import type { Score, Side } from '../../domain/tournament/match';
 

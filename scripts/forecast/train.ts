@@ -6,8 +6,8 @@ import { mapValues, round } from 'es-toolkit';
 import schedule from '../../data/2026/schedule.json';
 import teams from '../../data/2026/teams.json';
 import { indexById } from '../../domain/collections';
-import { runBacktest, type Period } from './backtest';
-import { parseHistoricalResults, type HistoricalResult } from './historicalResults';
+import { type Period, runBacktest } from './backtest';
+import { type HistoricalResult, parseHistoricalResults } from './historicalResults';
 import { minimizeLoss } from './minimizeLoss';
 import { createKalmanSystem, createPlainPoissonSystem, type RatingSystem } from './ratingSystems';
 

@@ -3,8 +3,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { DEV_SMTP_PORT } from '../../dev/mail/mailPort';
 import { startInbox } from '../support/accountBackend';
 import { submitEmailAddress } from '../support/accountScreens';
-import { openDeepLink } from '../support/device';
 import { pressButton } from '../support/buttons';
+import { openDeepLink } from '../support/device';
 import { renderApp, restartApp } from '../support/renderApp';
 
 describe('acceptance: email sign-in', () => {

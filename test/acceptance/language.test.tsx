@@ -4,8 +4,8 @@ import { flattenObject } from 'es-toolkit';
 import { en } from '../../lib/i18n/en';
 import { pt } from '../../lib/i18n/pt';
 import { selectTestLogin } from '../support/accountScreens';
-import { openDeepLink } from '../support/device';
 import { pressButton } from '../support/buttons';
+import { openDeepLink } from '../support/device';
 import { renderApp } from '../support/renderApp';
 import { readFields, seedUser } from '../support/seed';
 

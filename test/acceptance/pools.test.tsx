@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { HOUR_MS, MINUTE_MS } from '../../domain/time';
 import { selectTestLogin } from '../support/accountScreens';
+import { pressButton } from '../support/buttons';
 import { advanceDeviceClock } from '../support/device';
 import {
   buildPoolIds,
@@ -10,7 +11,6 @@ import {
   seedPool,
   seedPrediction,
 } from '../support/poolDocuments';
-import { pressButton } from '../support/buttons';
 import { renderAppWithMatches, seedSundayLeague, submitInviteCode } from '../support/poolScreens';
 import { buildResult } from '../support/poolTriggers';
 import { renderApp, restartApp } from '../support/renderApp';

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { openDeepLink } from '../support/device';
 import { pressButton } from '../support/buttons';
+import { openDeepLink } from '../support/device';
 import { renderAppWithMatches } from '../support/poolScreens';
 import { getFinalMatch } from '../support/realMatches';
 import { seedUser } from '../support/seed';

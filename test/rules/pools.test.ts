@@ -1,8 +1,8 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 
 import { seedMembers, seedPool } from '../support/poolDocuments';
-import { deleteDocument } from '../support/seed';
 import { registerRulesEnvironment } from '../support/rulesEnvironment';
+import { deleteDocument } from '../support/seed';
 
 const getClient = registerRulesEnvironment();
 

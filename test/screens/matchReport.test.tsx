@@ -3,8 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { DomainError } from '../../domain/errors';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/time';
 import { buildMatch } from '../support/builders';
-import { advanceDeviceClock } from '../support/device';
 import { pressButton } from '../support/buttons';
+import { advanceDeviceClock } from '../support/device';
 import { renderAppWithMatches } from '../support/poolScreens';
 import { getMatchDocuments } from '../support/realMatches';
 import {

@@ -8,9 +8,9 @@ import { FakePushGateway, setFakePushPermission } from '../../dev/app/FakePushGa
 import { DomainError } from '../../domain/errors';
 import { SECOND_MS } from '../../domain/time';
 import { expireTimeouts } from '../support/accountScreens';
+import { pressButton } from '../support/buttons';
 import { setAppState } from '../support/device';
 import { buildTypeSwitches } from '../support/notificationFixtures';
-import { pressButton } from '../support/buttons';
 import { renderApp, restartApp } from '../support/renderApp';
 import { readFields, seedUser } from '../support/seed';
 import { stubCallables } from '../support/stubCallables';

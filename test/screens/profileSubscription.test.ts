@@ -1,6 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
-import { getFirestore } from 'firebase-admin/firestore';
 import { disableNetwork, enableNetwork } from 'firebase/firestore';
+import { getFirestore } from 'firebase-admin/firestore';
 
 import { subscribeToProfile, updateProfile } from '../../lib/api/profile';
 import { seedUser } from '../support/seed';

@@ -3,8 +3,8 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { Linking } from 'react-native';
 
 import { readDeviceStorage, seedSocialUser } from '../support/accountScreens';
-import { seedFollow } from '../support/notificationFixtures';
 import { pressButton } from '../support/buttons';
+import { seedFollow } from '../support/notificationFixtures';
 import { renderApp, restartApp } from '../support/renderApp';
 import { readFields, seedUser } from '../support/seed';
 import { createTestClient } from '../support/testClient';

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { getFirestore } from 'firebase-admin/firestore';
 import { deleteApp } from 'firebase/app';
 import { inMemoryPersistence, signInWithCustomToken } from 'firebase/auth';
+import { getFirestore } from 'firebase-admin/firestore';
 
 import { createEmulatorClient } from '../../dev/app/emulatorClient';
 import { DEV_PROJECT_ID, LOOPBACK_HOST } from '../../dev/emulators';

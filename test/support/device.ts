@@ -1,6 +1,6 @@
 import { act } from '@testing-library/react-native';
-import { AccessibilityInfo, AppState, Dimensions, Linking, useColorScheme } from 'react-native';
 import { useSyncExternalStore } from 'react';
+import { AccessibilityInfo, AppState, Dimensions, Linking, useColorScheme } from 'react-native';
 
 const PHONE_DIMENSIONS = { width: 390, height: 844, scale: 3, fontScale: 1 };
 

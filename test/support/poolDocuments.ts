@@ -3,9 +3,9 @@ import { FieldValue, getFirestore } from 'firebase-admin/firestore';
 
 import { getPredictionId } from '../../domain/pools/prediction';
 import { DAY_MS } from '../../domain/time';
+import { encodeDocument } from '../../functions/src/common/documents';
 import { buildInvite } from '../../functions/src/pools/invites';
 import { buildMembership } from '../../functions/src/pools/memberships';
-import { encodeDocument } from '../../functions/src/common/documents';
 import { buildUser } from './builders';
 import { seedDocument } from './seed';
 

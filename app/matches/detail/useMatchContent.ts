@@ -4,12 +4,12 @@ import type { MatchDetails } from '../../../domain/tournament/matchDetails';
 import type { MatchEvent } from '../../../domain/tournament/matchEvent';
 import { useServices } from '../../../hooks/useServices';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
-import { useSubscription, type Subscribe, type Subscription } from '../../../hooks/useSubscription';
+import { type Subscribe, type Subscription, useSubscription } from '../../../hooks/useSubscription';
 import { subscribeToMatchDetails, subscribeToMatchEvents } from '../../../lib/api/tournament';
 import {
+  type MatchContent,
   selectMatchContent,
   setMatchContent,
-  type MatchContent,
 } from '../../../store/matchContent';
 
 /** The match's live events and details, or the copy on the device until they arrive. */

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../../components/AppText';
 import { EmptyState } from '../../../components/EmptyState';
-import { getTeamId, isMatchUpcoming, SIDES, type Match } from '../../../domain/tournament/match';
+import { getTeamId, isMatchUpcoming, type Match, SIDES } from '../../../domain/tournament/match';
 import type { MatchContent } from '../../../store/matchContent';
 import { Bench } from './Bench';
 import { Pitch } from './Pitch';

@@ -8,7 +8,7 @@ import { Flag } from '../../../components/Flag';
 import { ListRow } from '../../../components/ListRow';
 import { SPACING } from '../../../constants/theme';
 import { arrangeLineupRows } from '../../../domain/matchCentre/lineup';
-import { SIDES, type Match, type Side } from '../../../domain/tournament/match';
+import { type Match, type Side, SIDES } from '../../../domain/tournament/match';
 import type { Lineup } from '../../../domain/tournament/matchDetails';
 import type { MatchEvent } from '../../../domain/tournament/matchEvent';
 import { useAppSelector } from '../../../hooks/useStore';

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { EventIcon } from '../../../components/EventIcon';
 import { AppText } from '../../../components/AppText';
+import { EventIcon } from '../../../components/EventIcon';
 import { SpringPressable } from '../../../components/SpringPressable';
 import { RADIUS, SPACING } from '../../../constants/theme';
 import { shortenPlayerName } from '../../../domain/matchCentre/lineup';

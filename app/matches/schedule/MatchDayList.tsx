@@ -1,11 +1,11 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useImperativeHandle, useRef, useState, type ReactElement } from 'react';
+import { type ReactElement, useImperativeHandle, useRef, useState } from 'react';
 import {
   FlatList,
-  StyleSheet,
-  useWindowDimensions,
   type NativeScrollEvent,
   type NativeSyntheticEvent,
+  StyleSheet,
+  useWindowDimensions,
 } from 'react-native';
 
 import { SPACING } from '../../../constants/theme';

@@ -6,7 +6,7 @@ import Svg, { Line, Path } from 'react-native-svg';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { ACCENT_FILLS, RADIUS, SIDE_ACCENTS, SPACING } from '../../../constants/theme';
-import { getTeamId, SIDES, type Match, type Side } from '../../../domain/tournament/match';
+import { getTeamId, type Match, type Side, SIDES } from '../../../domain/tournament/match';
 import type { MatchDetails } from '../../../domain/tournament/matchDetails';
 import { useMeasuredSize } from '../../../hooks/useMeasuredSize';
 import { useTeamName } from '../../../hooks/useTeamName';

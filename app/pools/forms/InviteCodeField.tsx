@@ -1,13 +1,13 @@
 import { getStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
-import { useController, type Control } from 'react-hook-form';
+import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { TextField } from '../../../components/TextField';
 import { parseInviteCode } from '../../../domain/pools/inviteCode';
-import { MAX_INVITE_TEXT_LENGTH, type JoinPoolRequest } from '../../../domain/pools/requests';
+import { type JoinPoolRequest, MAX_INVITE_TEXT_LENGTH } from '../../../domain/pools/requests';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { useToast } from '../../../hooks/useToast';
 import { setToast } from '../../../store/toast';

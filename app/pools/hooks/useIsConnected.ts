@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 
 import { useServices } from '../../../hooks/useServices';
-import { useSubscription, type Subscribe } from '../../../hooks/useSubscription';
+import { type Subscribe, useSubscription } from '../../../hooks/useSubscription';
 import { subscribeToFeedStatus } from '../../../lib/api/tournament';
 
 /**

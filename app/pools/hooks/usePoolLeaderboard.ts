@@ -5,8 +5,8 @@ import {
   buildConfirmedLeaderboard,
   buildProvisionalLeaderboard,
   isMatchUnscored,
-  listProvisionalMatches,
   type LeaderboardEntry,
+  listProvisionalMatches,
 } from '../../../domain/pools/provisionalRanking';
 import type { Match } from '../../../domain/tournament/match';
 import { useAppSelector } from '../../../hooks/useStore';

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 
 import {
-  useSubscription,
-  type Subscribe,
   type ListenerSubscription,
+  type Subscribe,
+  useSubscription,
 } from '../../../hooks/useSubscription';
 
 /**

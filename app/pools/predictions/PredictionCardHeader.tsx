@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Icon, type IconName } from '../../../components/Icon';
-import { SPACING, type ColorName } from '../../../constants/theme';
+import { type ColorName, SPACING } from '../../../constants/theme';
 import { isMatchOpen } from '../../../domain/pools/prediction';
 import type { Match } from '../../../domain/tournament/match';
 import { useClockValue } from '../../../hooks/useClock';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { isMatchOpen } from '../../../domain/pools/prediction';
-import { getTeamId, SIDES, type Match } from '../../../domain/tournament/match';
+import { getTeamId, type Match, SIDES } from '../../../domain/tournament/match';
 import { useAppSelector } from '../../../hooks/useStore';
 import { selectLanguage } from '../../../store/settings';
 import { selectTeamsById } from '../../../store/tournament';

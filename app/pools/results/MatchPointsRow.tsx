@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { SpringPressable } from '../../../components/SpringPressable';
-import { SPACING, type ColorName } from '../../../constants/theme';
+import { type ColorName, SPACING } from '../../../constants/theme';
 import { isMatchInPlay, type Match } from '../../../domain/tournament/match';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useMatchDescription } from '../../../hooks/useMatchDescription';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
-import { ACCENT_FILLS, applyOpacity, RADIUS, type ColorName } from '../../../constants/theme';
+import { ACCENT_FILLS, applyOpacity, type ColorName, RADIUS } from '../../../constants/theme';
 import { CORRECT_OUTCOME_POINTS, EXACT_SCORE_POINTS } from '../../../domain/pools/scoring';
 import { useTheme } from '../../../hooks/useTheme';
 

@@ -1,6 +1,6 @@
+import { GLOBAL_POOL_ID } from '../../../domain/pools/pool';
 import type { Prediction } from '../../../domain/pools/prediction';
 import type { Match } from '../../../domain/tournament/match';
-import { GLOBAL_POOL_ID } from '../../../domain/pools/pool';
 import { useAppSelector } from '../../../hooks/useStore';
 import type { Subscription } from '../../../hooks/useSubscription';
 import { selectFeaturedPoolId } from '../../../store/pools';

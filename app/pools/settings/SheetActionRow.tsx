@@ -1,10 +1,10 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Icon, type IconName } from '../../../components/Icon';
 import { SpringPressable } from '../../../components/SpringPressable';
-import { SPACING, type ColorName } from '../../../constants/theme';
+import { type ColorName, SPACING } from '../../../constants/theme';
 import { useIsConnected } from '../hooks/useIsConnected';
 
 interface SheetActionRowProps {

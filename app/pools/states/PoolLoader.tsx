@@ -11,7 +11,7 @@ import { documentIdSchema } from '../../../domain/text';
 import { useAppSelector } from '../../../hooks/useStore';
 import type { Subscription } from '../../../hooks/useSubscription';
 import { selectUserId } from '../../../store/session';
-import { usePoolLeaderboard, type PoolLeaderboard } from '../hooks/usePoolLeaderboard';
+import { type PoolLeaderboard, usePoolLeaderboard } from '../hooks/usePoolLeaderboard';
 import { GuestScreen } from './GuestState';
 import { SubscriptionFallbackScreen } from './SubscriptionFallback';
 

@@ -7,12 +7,12 @@ import { StyleSheet, View } from 'react-native';
 import { SpringPressable } from '../../../components/SpringPressable';
 import { ACCENT_FILLS, RADIUS, SPACING } from '../../../constants/theme';
 import {
+  type BracketNode,
   HEADING_HEIGHT,
   NODE_HEIGHT,
-  type BracketNode,
 } from '../../../domain/bracket/bracketLayout';
 import { getMatchNumber } from '../../../domain/bracket/slot';
-import { isMatchInPlay, SIDES, type Match } from '../../../domain/tournament/match';
+import { isMatchInPlay, type Match, SIDES } from '../../../domain/tournament/match';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useMatchDescription } from '../../../hooks/useMatchDescription';
 import { useTheme } from '../../../hooks/useTheme';

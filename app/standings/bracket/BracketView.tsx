@@ -1,6 +1,6 @@
-import { Fragment, useState, type ReactElement } from 'react';
+import { Fragment, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '../../../components/EmptyState';
 import { MatchListCard } from '../../../components/MatchListCard';
@@ -8,9 +8,9 @@ import { ScrollContent } from '../../../components/ScrollContent';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { computeBracketLayout } from '../../../domain/bracket/bracketLayout';
 import {
+  type BracketRound,
   buildBracketRounds,
   isRoundComplete,
-  type BracketRound,
 } from '../../../domain/bracket/bracketRounds';
 import type { Size } from '../../../domain/bracket/viewport';
 import type { Match, Stage } from '../../../domain/tournament/match';

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
 import {
-  NODE_HEIGHT,
   type BracketConnector,
   type BracketNode,
+  NODE_HEIGHT,
 } from '../../../domain/bracket/bracketLayout';
 import { useTheme } from '../../../hooks/useTheme';
 

@@ -1,22 +1,22 @@
 import { useCallback, useEffect } from 'react';
 import type { ViewStyle } from 'react-native';
-import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
+import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
 import {
+  type AnimatedStyle,
   useAnimatedStyle,
   useSharedValue,
   withDecay,
   withTiming,
-  type AnimatedStyle,
 } from 'react-native-reanimated';
 
 import {
   clampTransform,
   computeFocusTransform,
   getOffsetRange,
-  zoomTransform,
   type Rectangle,
   type ViewportBounds,
   type ViewportTransform,
+  zoomTransform,
 } from '../../../domain/bracket/viewport';
 
 interface BracketViewport {

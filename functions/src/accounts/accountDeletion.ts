@@ -1,9 +1,9 @@
 import { getFirestore } from 'firebase-admin/firestore';
 
-import { removeUserFromPools } from '../pools/accountLifecycle';
 import { deleteQueryResults } from '../common/deleteQueryResults';
 import { computeSha256 } from '../common/hash';
 import type { TaskQueue } from '../common/taskQueue';
+import { removeUserFromPools } from '../pools/accountLifecycle';
 import { deleteAuthUser, findAuthUser } from './authUsers';
 import { querySignInTokens } from './signInTokens';
 

@@ -8,7 +8,6 @@ import {
 } from '../../../domain/accounts/emailSignIn';
 import { ensureProfileRequestSchema } from '../../../domain/accounts/ensureProfileRequest';
 import { documentIdSchema } from '../../../domain/text';
-import { createPagesFunction, type PageServices } from '../pages/createPagesFunction';
 import {
   createAuthenticatedCallable,
   createPublicCallable,
@@ -16,8 +15,9 @@ import {
 } from '../common/callable';
 import type { FunctionGroup } from '../common/functionGroup';
 import { TASK_OPTIONS, type TaskQueue } from '../common/taskQueue';
+import { createPagesFunction, type PageServices } from '../pages/createPagesFunction';
 import { completeAccountDeletion, deleteMyData } from './accountDeletion';
-import { requestSignInLink, verifySignInLink, type EmailSignInServices } from './emailSignIn';
+import { type EmailSignInServices, requestSignInLink, verifySignInLink } from './emailSignIn';
 import { ensureProfile } from './ensureProfile';
 
 export interface AccountServices extends EmailSignInServices, PageServices {

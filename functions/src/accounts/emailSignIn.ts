@@ -9,7 +9,7 @@ import type {
 } from '../../../domain/accounts/emailSignIn';
 import { DomainError } from '../../../domain/errors';
 import { DAY_MS, HOUR_MS } from '../../../domain/time';
-import { checkRateLimit, refundRateLimit, type RateLimit } from '../common/rateLimit';
+import { checkRateLimit, type RateLimit, refundRateLimit } from '../common/rateLimit';
 import { createCustomTokenForEmail } from './authUsers';
 import type { Mailer } from './Mailer';
 import { buildSignInMail } from './signInMail';

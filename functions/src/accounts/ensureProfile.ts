@@ -7,8 +7,8 @@ import type { User } from '../../../domain/accounts/user';
 import { DomainError } from '../../../domain/errors';
 import type { Language } from '../../../domain/language';
 import { GLOBAL_POOL_ID } from '../../../domain/pools/pool';
-import { addGlobalMembership } from '../pools/accountLifecycle';
 import { encodeDocument } from '../common/documents';
+import { addGlobalMembership } from '../pools/accountLifecycle';
 import { findAuthUser } from './authUsers';
 
 const GENERATED_NAME_PREFIXES: Record<Language, string> = { en: 'Fan', pt: 'Fã', es: 'Hincha' };

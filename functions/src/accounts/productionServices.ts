@@ -1,9 +1,9 @@
 import { defineSecret, defineString } from 'firebase-functions/params';
 import * as z from 'zod';
 
-import type { Operator } from '../pages/PageContext';
 import { readSettings } from '../common/readSettings';
 import { registerStartupCheck } from '../common/startupChecks';
+import type { Operator } from '../pages/PageContext';
 import type { AccountServices } from './createAccountFunctions';
 import { createSmtpMailer, type SmtpSettings } from './smtpMailer';
 

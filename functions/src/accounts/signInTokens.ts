@@ -1,7 +1,7 @@
 import { randomBytes, randomInt } from 'node:crypto';
 
 import { maxBy } from 'es-toolkit';
-import { getFirestore, type CollectionReference, type Query } from 'firebase-admin/firestore';
+import { type CollectionReference, getFirestore, type Query } from 'firebase-admin/firestore';
 import * as z from 'zod';
 
 import {

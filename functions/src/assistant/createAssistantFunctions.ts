@@ -1,13 +1,13 @@
 import {
   askRequestSchema,
-  quotaRequestSchema,
   type AskResponse,
+  quotaRequestSchema,
 } from '../../../domain/assistant/requests';
 import {
+  type Callable,
   createAuthenticatedCallable,
   createPublicCallable,
   emptyRequestSchema,
-  type Callable,
 } from '../common/callable';
 import type { FunctionGroup } from '../common/functionGroup';
 import { askAssistant } from './askAssistant';

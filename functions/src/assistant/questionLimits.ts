@@ -1,16 +1,16 @@
 import {
-  FieldValue,
-  getFirestore,
   type DocumentReference,
   type DocumentSnapshot,
+  FieldValue,
+  getFirestore,
 } from 'firebase-admin/firestore';
 
 import { hasActivePremium, type User } from '../../../domain/accounts/user';
 import {
+  type AssistantQuota,
   FREE_DAILY_QUESTION_LIMIT,
   getQuotaResetTime,
   PREMIUM_DAILY_QUESTION_LIMIT,
-  type AssistantQuota,
 } from '../../../domain/assistant/quota';
 import { DomainError } from '../../../domain/errors';
 import { encodeDocument } from '../common/documents';

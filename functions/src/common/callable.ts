@@ -1,10 +1,10 @@
 import {
-  HttpsError,
-  onCall,
   type CallableFunction,
   type CallableOptions,
   type CallableResponse,
   type FunctionsErrorCode,
+  HttpsError,
+  onCall,
 } from 'firebase-functions/https';
 import * as z from 'zod';
 

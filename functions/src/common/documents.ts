@@ -1,10 +1,10 @@
 import {
-  getFirestore,
-  Timestamp,
   type DocumentData,
   type DocumentReference,
   type DocumentSnapshot,
+  getFirestore,
   type QuerySnapshot,
+  Timestamp,
   type Transaction,
 } from 'firebase-admin/firestore';
 import type * as z from 'zod';

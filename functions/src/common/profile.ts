@@ -1,6 +1,6 @@
 import { getFirestore, type Transaction } from 'firebase-admin/firestore';
 
-import { userSchema, type User } from '../../../domain/accounts/user';
+import { type User, userSchema } from '../../../domain/accounts/user';
 import { DomainError } from '../../../domain/errors';
 import { GLOBAL_POOL_ID } from '../../../domain/pools/pool';
 import { parseDocument } from './documents';

@@ -1,4 +1,4 @@
-import { getFirestore, type DocumentReference, type Transaction } from 'firebase-admin/firestore';
+import { type DocumentReference, getFirestore, type Transaction } from 'firebase-admin/firestore';
 import * as z from 'zod';
 
 import { DomainError } from '../../../domain/errors';

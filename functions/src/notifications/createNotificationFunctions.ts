@@ -13,10 +13,10 @@ import type { FunctionGroup } from '../common/functionGroup';
 import { PAGE_INSTANCE_OPTIONS, TASK_OPTIONS, type TaskQueue } from '../common/taskQueue';
 import { enqueueDueReminders } from './enqueueDueReminders';
 import {
-  TASK_TIMEOUT_SECONDS,
   type FollowerScan,
   type NotificationPage,
   type ReminderPage,
+  TASK_TIMEOUT_SECONDS,
 } from './notificationTasks';
 import type { PushGateway } from './PushGateway';
 import { registerPushToken, unregisterPushToken } from './pushTokens';

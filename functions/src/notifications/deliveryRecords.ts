@@ -1,4 +1,4 @@
-import { getFirestore, type DocumentReference } from 'firebase-admin/firestore';
+import { type DocumentReference, getFirestore } from 'firebase-admin/firestore';
 import * as z from 'zod';
 
 import { DAY_MS, instantSchema, SECOND_MS } from '../../../domain/time';

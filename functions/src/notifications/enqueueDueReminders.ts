@@ -1,8 +1,8 @@
 import { chunk } from 'es-toolkit';
-import { getFirestore, Timestamp, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import { getFirestore, type QueryDocumentSnapshot, Timestamp } from 'firebase-admin/firestore';
 
 import { REMINDER_HORIZON_MS } from '../../../domain/notifications/reminderSchedule';
-import { isMatchUpcoming, matchSchema, type Match } from '../../../domain/tournament/match';
+import { isMatchUpcoming, type Match, matchSchema } from '../../../domain/tournament/match';
 import { parseDocuments } from '../common/documents';
 import type { TaskQueue } from '../common/taskQueue';
 import { enqueueReminderPage, PAGE_SIZE, SCAN_SIZE } from './notificationTasks';

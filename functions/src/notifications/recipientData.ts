@@ -1,18 +1,18 @@
-import { getFirestore, type DocumentReference } from 'firebase-admin/firestore';
+import { type DocumentReference, getFirestore } from 'firebase-admin/firestore';
 
-import { userSchema, type User } from '../../../domain/accounts/user';
+import { type User, userSchema } from '../../../domain/accounts/user';
 import type { Fixture } from '../../../domain/notifications/pushPayloads';
 import { GLOBAL_POOL_ID } from '../../../domain/pools/pool';
 import {
   getPredictionId,
-  predictionSchema,
   type Prediction,
+  predictionSchema,
 } from '../../../domain/pools/prediction';
 import type { Match } from '../../../domain/tournament/match';
 import { teamSchema } from '../../../domain/tournament/team';
-import { getPredictionReference, getProfileReference } from '../pools/references';
 import { readDocuments } from '../common/documents';
 import { listPrivatePoolIds } from '../common/profile';
+import { getPredictionReference, getProfileReference } from '../pools/references';
 
 export function readUsers(userIds: string[]): Promise<User[]> {
   return readDocuments(userIds.map(getProfileReference), userSchema);

@@ -8,9 +8,9 @@ import { deliverOnce } from './deliveryRecords';
 import {
   enqueueFollowerScan,
   enqueueNotificationPage,
+  type FollowerScan,
   PAGE_SIZE,
   SCAN_SIZE,
-  type FollowerScan,
 } from './notificationTasks';
 
 const followerSchema = followSchema.pick({ userId: true });

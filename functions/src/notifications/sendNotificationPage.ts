@@ -6,7 +6,7 @@ import { deliverOnce } from './deliveryRecords';
 import { enqueueNotificationPage, type NotificationPage } from './notificationTasks';
 import type { PushGateway } from './PushGateway';
 import { readFixture, readPredictions, readUsers } from './recipientData';
-import { sendPushes, type Push } from './sendPushes';
+import { type Push, sendPushes } from './sendPushes';
 
 interface PageServices {
   pushGateway: PushGateway;

@@ -19,7 +19,7 @@ import { queryUpcomingMatches } from './enqueueDueReminders';
 import type { ReminderPage } from './notificationTasks';
 import type { PushGateway } from './PushGateway';
 import { readFixture, readPredictions, readUsers } from './recipientData';
-import { sendPushes, type Push } from './sendPushes';
+import { type Push, sendPushes } from './sendPushes';
 
 const reminderSchema = z.object({
   id: z.string(),

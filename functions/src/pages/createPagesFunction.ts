@@ -1,9 +1,9 @@
 import { createHash } from 'node:crypto';
 import type { IncomingHttpHeaders, IncomingMessage } from 'node:http';
 
-import { onRequest, type HttpsFunction } from 'firebase-functions/https';
+import { type HttpsFunction, onRequest } from 'firebase-functions/https';
 
-import { languageSchema, type Language } from '../../../domain/language';
+import { type Language, languageSchema } from '../../../domain/language';
 import { buildPage } from './buildPage';
 import type { Operator, PageContext } from './PageContext';
 import { PAGE_STYLES } from './pageStyles';

@@ -1,6 +1,6 @@
 import { FieldValue, getFirestore, type Transaction } from 'firebase-admin/firestore';
 
-import { userSchema, type User } from '../../../domain/accounts/user';
+import { type User, userSchema } from '../../../domain/accounts/user';
 import { membershipSchema } from '../../../domain/pools/membership';
 import { GLOBAL_POOL_ID, poolSchema } from '../../../domain/pools/pool';
 import { deleteQueryResults } from '../common/deleteQueryResults';

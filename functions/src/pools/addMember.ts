@@ -6,8 +6,8 @@ import { GLOBAL_POOL_ID, MAX_POOLS_PER_USER } from '../../../domain/pools/pool';
 import {
   getPredictionId,
   isMatchOpen,
-  predictionSchema,
   type Prediction,
+  predictionSchema,
 } from '../../../domain/pools/prediction';
 import { matchSchema } from '../../../domain/tournament/match';
 import { encodeDocument, parseDocuments, readDocuments } from '../common/documents';

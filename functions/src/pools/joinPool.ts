@@ -3,7 +3,7 @@ import { getFirestore, GrpcStatus, type Transaction } from 'firebase-admin/fires
 
 import { DomainError } from '../../../domain/errors';
 import { parseInviteCode } from '../../../domain/pools/inviteCode';
-import { MAX_POOL_MEMBER_COUNT, poolSchema, type Pool } from '../../../domain/pools/pool';
+import { MAX_POOL_MEMBER_COUNT, type Pool, poolSchema } from '../../../domain/pools/pool';
 import type { Prediction } from '../../../domain/pools/prediction';
 import type { JoinPoolRequest, JoinPoolResponse } from '../../../domain/pools/requests';
 import { MINUTE_MS } from '../../../domain/time';
@@ -11,7 +11,7 @@ import { parseDocument } from '../common/documents';
 import { requireProfile } from '../common/profile';
 import { checkRateLimit, type RateLimit } from '../common/rateLimit';
 import { addMember, assertBelowPoolLimit, readOpenGlobalPredictions } from './addMember';
-import { inviteSchema, type Invite } from './invites';
+import { type Invite, inviteSchema } from './invites';
 import { getInviteReference, getPoolReference } from './references';
 
 const FAILED_CODE_LIMIT: RateLimit = {

@@ -1,7 +1,7 @@
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 
 import type { User } from '../../../domain/accounts/user';
-import { membershipSchema, type Membership } from '../../../domain/pools/membership';
+import { type Membership, membershipSchema } from '../../../domain/pools/membership';
 import type { Pool } from '../../../domain/pools/pool';
 import { computeTotals } from '../../../domain/pools/scoring';
 import { parseDocuments } from '../common/documents';

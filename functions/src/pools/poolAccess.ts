@@ -1,7 +1,7 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { DomainError } from '../../../domain/errors';
-import { GLOBAL_POOL_ID, poolSchema, type Pool } from '../../../domain/pools/pool';
+import { GLOBAL_POOL_ID, type Pool, poolSchema } from '../../../domain/pools/pool';
 import { parseDocument } from '../common/documents';
 import { requireProfile } from '../common/profile';
 import { getPoolReference } from './references';

@@ -1,4 +1,4 @@
-import { getFirestore, type DocumentReference, type Query } from 'firebase-admin/firestore';
+import { type DocumentReference, getFirestore, type Query } from 'firebase-admin/firestore';
 
 import { getMembershipId } from '../../../domain/pools/membership';
 import { RANKING_ORDER } from '../../../domain/pools/ranking';

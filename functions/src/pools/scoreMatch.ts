@@ -4,7 +4,7 @@ import * as z from 'zod';
 
 import { GLOBAL_POOL_ID } from '../../../domain/pools/pool';
 import type { TaskQueue } from '../common/taskQueue';
-import { SCORING_PAGE_SIZE, scorePredictionPage, type ScoringPage } from './scorePredictionPage';
+import { scorePredictionPage, SCORING_PAGE_SIZE, type ScoringPage } from './scorePredictionPage';
 
 /** Prediction ids that one invocation lists. */
 const SCAN_SIZE = 4 * SCORING_PAGE_SIZE;

@@ -4,16 +4,16 @@ import * as z from 'zod';
 
 import {
   getMembershipId,
-  membershipSchema,
   type Membership,
+  membershipSchema,
 } from '../../../domain/pools/membership';
-import { predictionSchema, type Prediction } from '../../../domain/pools/prediction';
+import { type Prediction, predictionSchema } from '../../../domain/pools/prediction';
 import {
   computeFinalPoints,
   computeTotals,
   isPredictionCounted,
 } from '../../../domain/pools/scoring';
-import { matchSchema, type Match } from '../../../domain/tournament/match';
+import { type Match, matchSchema } from '../../../domain/tournament/match';
 import { encodeDocument, parseDocument, readDocuments } from '../common/documents';
 import { getMatchReference, getMembershipReference, getPredictionReference } from './references';
 

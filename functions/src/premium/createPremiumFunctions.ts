@@ -5,7 +5,7 @@ import { purchaseSchema } from '../../../domain/premium/purchase';
 import { createAuthenticatedCallable } from '../common/callable';
 import type { FunctionGroup } from '../common/functionGroup';
 import { recheckReceipts } from './recheckReceipts';
-import { verifyReceipt, type VerificationServices } from './verifyReceipt';
+import { type VerificationServices, verifyReceipt } from './verifyReceipt';
 
 export interface PremiumServices extends VerificationServices {
   premiumSecrets: SecretParam[];

@@ -1,8 +1,8 @@
-import { getFirestore, type DocumentReference, type Transaction } from 'firebase-admin/firestore';
+import { type DocumentReference, getFirestore, type Transaction } from 'firebase-admin/firestore';
 import * as z from 'zod';
 
 import type { User } from '../../../domain/accounts/user';
-import { purchaseSchema, type Purchase } from '../../../domain/premium/purchase';
+import { type Purchase, purchaseSchema } from '../../../domain/premium/purchase';
 import { computeRecheckTime } from '../../../domain/premium/recheckSchedule';
 import { instantSchema } from '../../../domain/time';
 import { encodeDocument, parseDocuments } from '../common/documents';

@@ -9,8 +9,8 @@ import { acknowledgeSubscription } from './acknowledgeSubscription';
 import {
   getReceiptReference,
   saveReceipt,
-  storedReceiptSchema,
   type StoredReceipt,
+  storedReceiptSchema,
 } from './receipts';
 import type { ReceiptVerifier, StoreSubscription } from './ReceiptVerifier';
 

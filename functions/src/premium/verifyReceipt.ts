@@ -6,7 +6,7 @@ import type { Purchase, VerifyReceiptResponse } from '../../../domain/premium/pu
 import { HOUR_MS } from '../../../domain/time';
 import { parseDocument } from '../common/documents';
 import { requireProfile } from '../common/profile';
-import { consumeRateLimit, refundRateLimit, type RateLimit } from '../common/rateLimit';
+import { consumeRateLimit, type RateLimit, refundRateLimit } from '../common/rateLimit';
 import { acknowledgeSubscription } from './acknowledgeSubscription';
 import { getReceiptReference, saveReceipt, storedReceiptSchema } from './receipts';
 import type { ReceiptVerifier, StoreSubscription } from './ReceiptVerifier';

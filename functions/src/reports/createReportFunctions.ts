@@ -2,14 +2,14 @@ import { onSchedule } from 'firebase-functions/scheduler';
 
 import { hasActivePremium } from '../../../domain/accounts/user';
 import { DomainError } from '../../../domain/errors';
-import { summaryRequestSchema, type SummaryRequest } from '../../../domain/reports/aiReport';
+import { type SummaryRequest, summaryRequestSchema } from '../../../domain/reports/aiReport';
 import { getReportAvailability } from '../../../domain/reports/availability';
 import type { AssistantModelServices } from '../assistant/AssistantModel';
-import { updateForecasts } from '../forecast/updateForecasts';
 import { createAuthenticatedCallable } from '../common/callable';
 import type { FunctionGroup } from '../common/functionGroup';
 import { requireProfile } from '../common/profile';
 import type { TaskQueue } from '../common/taskQueue';
+import { updateForecasts } from '../forecast/updateForecasts';
 import { createTournamentCache } from '../tournament/tournamentCache';
 import { ensureReport } from './ensureReport';
 import { createReportScheduler } from './reportScheduler';

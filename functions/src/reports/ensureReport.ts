@@ -4,7 +4,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 import * as z from 'zod';
 
 import { DomainError } from '../../../domain/errors';
-import { getReportId, getSourceKey, type AiReport } from '../../../domain/reports/aiReport';
+import { type AiReport, getReportId, getSourceKey } from '../../../domain/reports/aiReport';
 import { instantSchema, SECOND_MS } from '../../../domain/time';
 import type { TournamentSnapshot } from '../../../domain/tournament/snapshot';
 import type { AssistantModel } from '../assistant/AssistantModel';

@@ -8,8 +8,8 @@ import { DAY_MS, MINUTE_MS } from '../../../domain/time';
 import type { Match } from '../../../domain/tournament/match';
 import type { TournamentSnapshot } from '../../../domain/tournament/snapshot';
 import type { AssistantModel } from '../assistant/AssistantModel';
-import { enqueueSummaryNotification } from '../notifications/summaryNotification';
 import type { TaskQueue } from '../common/taskQueue';
+import { enqueueSummaryNotification } from '../notifications/summaryNotification';
 import { ensureReport } from './ensureReport';
 
 // A run starts no job after this time, so that a backlog of analyses cannot delay a new summary.

@@ -5,13 +5,13 @@ import { parseFeedDocument } from '../../../domain/feed/parseFeedDocument';
 import { MINUTE_MS } from '../../../domain/time';
 import {
   FEED_STATUS_PATH,
+  type FeedStatus,
   feedStatusSchema,
   isMatchInPlayOrDue,
-  type FeedStatus,
 } from '../../../domain/tournament/feedStatus';
 import { encodeDocument, parseDocument } from '../common/documents';
 import { planRefresh, type RefreshPlan } from './planRefresh';
-import { readRefreshState, writeRefreshState, type RefreshState } from './refreshState';
+import { readRefreshState, type RefreshState, writeRefreshState } from './refreshState';
 import type { TournamentFeed } from './TournamentFeed';
 
 // The app reports delayed data after 3 minutes without a change while a match is in play or due.

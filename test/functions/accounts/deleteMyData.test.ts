@@ -3,9 +3,9 @@ import { getAuth } from 'firebase-admin/auth';
 import { WriteBatch } from 'firebase-admin/firestore';
 
 import { createAssistantFunctions } from '../../../functions/src/assistant/createAssistantFunctions';
+import { computeSha256 } from '../../../functions/src/common/hash';
 import { createModerationFunctions } from '../../../functions/src/moderation/createModerationFunctions';
 import { createPoolFunctions } from '../../../functions/src/pools/createPoolFunctions';
-import { computeSha256 } from '../../../functions/src/common/hash';
 import { createAccountBackend } from '../../support/accountBackend';
 import { buildAskRequest, buildAssistantServices } from '../../support/assistantRequests';
 import { CannedAssistantModel } from '../../support/CannedAssistantModel';

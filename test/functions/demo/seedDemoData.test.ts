@@ -4,11 +4,11 @@ import { seedDemoData } from '../../../dev/demo/seedDemoData';
 import { buildTournamentAt } from '../../../dev/replay/buildTournamentAt';
 import { membershipSchema } from '../../../domain/pools/membership';
 import { rankMembers } from '../../../domain/pools/ranking';
+import { parseDocuments } from '../../../functions/src/common/documents';
 import { getGlobalRank } from '../../../functions/src/pools/getGlobalRank';
 import { joinPool } from '../../../functions/src/pools/joinPool';
 import { queryPoolMemberships } from '../../../functions/src/pools/references';
 import { scoreMatch } from '../../../functions/src/pools/scoreMatch';
-import { parseDocuments } from '../../../functions/src/common/documents';
 import { FakeTaskQueue } from '../../support/FakeTaskQueue';
 import { seedMatch } from '../../support/seed';
 

@@ -3,7 +3,7 @@ import { MINUTE_MS, SECOND_MS } from '../../../../domain/time';
 import type { Match } from '../../../../domain/tournament/match';
 import type { TournamentSnapshot } from '../../../../domain/tournament/snapshot';
 import { createTournamentCache, type TournamentCache } from '../../tournament/tournamentCache';
-import { readMatchContent, type MatchContent } from '../facts/matchContent';
+import { type MatchContent, readMatchContent } from '../facts/matchContent';
 
 // Events and details can change while the match document does not, so entries also expire.
 const FINISHED_CONTENT_TTL_MS = 10 * MINUTE_MS;

@@ -2,10 +2,10 @@ import type { User } from '../../../../domain/accounts/user';
 import { getMembershipId, membershipSchema } from '../../../../domain/pools/membership';
 import { GLOBAL_POOL_ID, poolSchema } from '../../../../domain/pools/pool';
 import { rankMembers } from '../../../../domain/pools/ranking';
-import { getGlobalRank } from '../../pools/getGlobalRank';
-import { queryLeaderboard, queryPoolMemberships } from '../../pools/references';
 import { parseDocuments, readDocument } from '../../common/documents';
 import { listPrivatePoolIds } from '../../common/profile';
+import { getGlobalRank } from '../../pools/getGlobalRank';
+import { queryLeaderboard, queryPoolMemberships } from '../../pools/references';
 import type { PoolStanding } from '../facts/describePools';
 
 const LEADER_COUNT = 5;

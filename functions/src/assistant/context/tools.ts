@@ -8,10 +8,10 @@ import { describePlayer } from '../facts/describePlayer';
 import { describePools } from '../facts/describePools';
 import { describeRanking } from '../facts/describeRanking';
 import { describeSquad, describeTeam } from '../facts/describeTeam';
-import { formatFactSections, type FactSection } from '../facts/factSection';
+import { type FactSection, formatFactSections } from '../facts/factSection';
 import { RANKING_SUBJECTS } from '../facts/rankingCandidates';
 import { STATISTICS } from '../facts/statisticLabels';
-import { recognizeEntities, type Entities } from '../question/recognizeEntities';
+import { type Entities, recognizeEntities } from '../question/recognizeEntities';
 import { describeMatches } from './focusSections';
 import type { QuestionData } from './questionData';
 

@@ -2,8 +2,8 @@ import { teamStatsSchema } from '../../../../domain/tournament/matchDetails';
 import type { FactScope } from './factScope';
 import { createFacts, type Fact, type FactSection } from './factSection';
 import { appendNotes } from './matchText';
-import { listCandidates, type Candidate, type RankingSubject } from './rankingCandidates';
-import { STATISTICS, type Statistic } from './statisticLabels';
+import { type Candidate, listCandidates, type RankingSubject } from './rankingCandidates';
+import { type Statistic, STATISTICS } from './statisticLabels';
 
 const MAX_ROW_COUNT = 10;
 const LEADER_COUNT = 3;

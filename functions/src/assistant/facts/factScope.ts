@@ -3,7 +3,7 @@ import type { Language } from '../../../../domain/language';
 import type { Match } from '../../../../domain/tournament/match';
 import type { TournamentSnapshot } from '../../../../domain/tournament/snapshot';
 import { FACT_LABELS } from './factLabels';
-import { STATISTIC_LABELS, type Statistic } from './statisticLabels';
+import { type Statistic, STATISTIC_LABELS } from './statisticLabels';
 
 const LABELS = { ...FACT_LABELS, ...STATISTIC_LABELS };
 const LOCALES = { en: 'en-GB', pt: 'pt-BR', es: 'es-419' };

@@ -1,7 +1,7 @@
 import { getFirestore } from 'firebase-admin/firestore';
 
-import { matchDetailsSchema, type MatchDetails } from '../../../../domain/tournament/matchDetails';
-import { matchEventSchema, type MatchEvent } from '../../../../domain/tournament/matchEvent';
+import { type MatchDetails, matchDetailsSchema } from '../../../../domain/tournament/matchDetails';
+import { type MatchEvent, matchEventSchema } from '../../../../domain/tournament/matchEvent';
 import { parseDocuments, readDocument } from '../../common/documents';
 
 export interface MatchContent {

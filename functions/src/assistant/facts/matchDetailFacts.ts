@@ -1,10 +1,10 @@
 import { maxBy } from 'es-toolkit';
 
-import { getTeamId, SIDES, type Match, type Side } from '../../../../domain/tournament/match';
+import { getTeamId, type Match, type Side, SIDES } from '../../../../domain/tournament/match';
 import {
+  type MatchDetails,
   playerStatsSchema,
   teamStatsSchema,
-  type MatchDetails,
 } from '../../../../domain/tournament/matchDetails';
 import type { FactScope } from './factScope';
 import { createFacts, type Fact } from './factSection';

@@ -1,5 +1,5 @@
 import { createOpenAICompatible } from '@ai-sdk/openai-compatible';
-import { stepCountIs, streamText, tool, type LanguageModel, type ToolSet } from 'ai';
+import { type LanguageModel, stepCountIs, streamText, tool, type ToolSet } from 'ai';
 import { mapValues } from 'es-toolkit';
 
 import type { AssistantModel, ModelRequest, ModelTool } from '../AssistantModel';

@@ -3,8 +3,8 @@ import { uniq } from 'es-toolkit';
 import type { HistoryMessage } from '../../../../domain/assistant/requests';
 import type { Language } from '../../../../domain/language';
 import type { TournamentSnapshot } from '../../../../domain/tournament/snapshot';
-import { hasSubject, hasTopic, parseQuestion, type ParsedQuestion } from './parseQuestion';
-import { recognizeEntities, type Entities } from './recognizeEntities';
+import { hasSubject, hasTopic, type ParsedQuestion, parseQuestion } from './parseQuestion';
+import { type Entities, recognizeEntities } from './recognizeEntities';
 import type { Topic } from './topicKeywords';
 
 /** A question on one of these is complete without a subject. */

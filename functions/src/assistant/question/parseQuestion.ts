@@ -5,7 +5,7 @@ import type { Match, Stage } from '../../../../domain/tournament/match';
 import type { TournamentSnapshot } from '../../../../domain/tournament/snapshot';
 import type { Team } from '../../../../domain/tournament/team';
 import type { Statistic } from '../facts/statisticLabels';
-import { findAmbiguousTeams, recognizeEntities, type Entities } from './recognizeEntities';
+import { type Entities, findAmbiguousTeams, recognizeEntities } from './recognizeEntities';
 import { findStages } from './stageKeywords';
 import { findStatistics } from './statisticKeywords';
 import { findTopics, type Topic } from './topicKeywords';
