@@ -111,7 +111,11 @@ export const scenes = [
     userId: 'test-free',
     async prepare({ page }) {
       await waitForProfile({ page });
-      await page.goto(new URL('/sign-in?token=unused', page.url()).href);
+      // A link that starts the app leads to Home, so this one must reach the running app.
+      await page.evaluate(() => {
+        history.pushState(null, '', '/sign-in?token=unused');
+        dispatchEvent(new PopStateEvent('popstate'));
+      });
     },
   },
   { name: 'email-link-invalid', path: 'sign-in?token=truncated' },
