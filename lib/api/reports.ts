@@ -3,14 +3,18 @@ import { doc } from 'firebase/firestore';
 import { type AiReport, aiReportSchema, type SummaryRequest } from '../../domain/reports/aiReport';
 import { callFunction } from './callFunction';
 import type { FirebaseClient } from './client';
-import { type Observer, subscribeToDocument, type Unsubscribe } from './subscriptions';
+import { type Observer, subscribeToDocumentByQuery, type Unsubscribe } from './subscriptions';
 
 export function subscribeToReport(
   { firestore }: FirebaseClient,
   reportId: string,
   observer: Observer<AiReport | null>,
 ): Unsubscribe {
-  return subscribeToDocument(doc(firestore, 'aiReports', reportId), aiReportSchema, observer);
+  return subscribeToDocumentByQuery(
+    doc(firestore, 'aiReports', reportId),
+    aiReportSchema,
+    observer,
+  );
 }
 
 /** Resolves once the summary of the current result is stored. */

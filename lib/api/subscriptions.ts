@@ -1,10 +1,13 @@
 import {
+  documentId,
   type DocumentReference,
   type DocumentSnapshot,
   onSnapshot,
   type Query,
+  query as buildQuery,
   type QuerySnapshot,
   type SnapshotMetadata,
+  where,
 } from 'firebase/firestore';
 import type * as z from 'zod';
 
@@ -90,4 +93,21 @@ export function subscribeToQuery<Value>(
     handler.cancelTimeout();
     unsubscribe();
   };
+}
+
+/**
+ * `subscribeToDocument` for a document that the server creates while the app listens. On the
+ * emulator a document listener can miss a creation that overlaps another request; a query cannot.
+ * The rules must allow `list`.
+ */
+export function subscribeToDocumentByQuery<Value>(
+  reference: DocumentReference,
+  schema: z.ZodType<Value>,
+  observer: Observer<Value | null>,
+): Unsubscribe {
+  const idQuery = buildQuery(reference.parent, where(documentId(), '==', reference.id));
+  return subscribeToQuery(idQuery, schema, {
+    onData: ([value], metadata) => observer.onData(value ?? null, metadata),
+    onError: observer.onError,
+  });
 }

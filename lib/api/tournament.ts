@@ -14,7 +14,7 @@ import type { FirebaseClient } from './client';
 import {
   type Observer,
   parseSnapshot,
-  subscribeToDocument,
+  subscribeToDocumentByQuery,
   subscribeToQuery,
   type Unsubscribe,
 } from './subscriptions';
@@ -104,5 +104,9 @@ export function subscribeToMatchDetails(
   matchId: string,
   observer: Observer<MatchDetails | null>,
 ): Unsubscribe {
-  return subscribeToDocument(doc(firestore, 'matchDetails', matchId), matchDetailsSchema, observer);
+  return subscribeToDocumentByQuery(
+    doc(firestore, 'matchDetails', matchId),
+    matchDetailsSchema,
+    observer,
+  );
 }
