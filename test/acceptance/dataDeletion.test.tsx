@@ -64,6 +64,9 @@ describe('acceptance: data deletion', () => {
 
   it('starts empty when the user signs in again', async () => {
     await confirmDeletion();
+    // On the emulator, a write by the deletion task can hide the new profile from its listener.
+    await waitForDocumentIds('memberships', ['global_user-2', 'pool-1_user-2']);
+    await waitForDocumentIds('chatMessages', []);
 
     await selectTestLogin();
 
