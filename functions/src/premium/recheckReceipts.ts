@@ -3,6 +3,7 @@ import { getFirestore, Timestamp } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 
 import { userSchema } from '../../../domain/accounts/user';
+import { groupBy } from '../../../domain/collections';
 import type { Purchase } from '../../../domain/premium/purchase';
 import { parseDocument, parseDocuments } from '../common/documents';
 import { acknowledgeSubscription } from './acknowledgeSubscription';
@@ -56,6 +57,19 @@ async function recheckReceipt(receiptVerifier: ReceiptVerifier, purchase: Purcha
   if (subscription) await acknowledgeSubscription(subscription);
 }
 
+/** Runs one at a time: each transaction locks all of the user's receipts, so two would deadlock. */
+async function recheckUserReceipts(
+  receiptVerifier: ReceiptVerifier,
+  receipts: StoredReceipt[],
+): Promise<void> {
+  for (const receipt of receipts) {
+    // A failed receipt stays first in the query, so it must not stop the ones after it.
+    await recheckReceipt(receiptVerifier, receipt).catch((error: unknown) => {
+      logger.error('Failed to save a recheck', error);
+    });
+  }
+}
+
 /** Applies renewals, refunds and expiries to the receipts whose `recheckAt` has passed. */
 export async function recheckReceipts(receiptVerifier: ReceiptVerifier): Promise<void> {
   const snapshot = await getFirestore()
@@ -65,13 +79,8 @@ export async function recheckReceipts(receiptVerifier: ReceiptVerifier): Promise
     .limit(MAX_RECEIPTS_PER_RUN)
     .get();
   const dueReceipts = parseDocuments(snapshot, storedReceiptSchema);
-  for (const receipts of chunk(dueReceipts, CONCURRENT_REQUEST_COUNT)) {
-    const results = await Promise.allSettled(
-      receipts.map((receipt) => recheckReceipt(receiptVerifier, receipt)),
-    );
-    // A failed receipt stays first in the query, so it must not stop the ones after it.
-    for (const result of results) {
-      if (result.status === 'rejected') logger.error('Failed to save a recheck', result.reason);
-    }
+  const receiptsByUser = groupBy(dueReceipts, ({ userId }) => userId);
+  for (const batch of chunk([...receiptsByUser.values()], CONCURRENT_REQUEST_COUNT)) {
+    await Promise.all(batch.map((receipts) => recheckUserReceipts(receiptVerifier, receipts)));
   }
 }
