@@ -12,6 +12,7 @@ import {
   buildLiveFields,
   createStaticFeed,
 } from '../support/tournamentFeed';
+import { waitForDeliveries } from '../support/waitForDeliveries';
 
 const GOAL_TITLE = 'Goal! Mexico 1–0 South Africa';
 const MAX_DELAY_MS = 60 * SECOND_MS;
@@ -36,6 +37,9 @@ describe('acceptance: goal notification', () => {
     await pressButton('Follow');
     await waitFor(async () => expect(await readPushToken()).not.toBeNull());
   });
+
+  // One record for the follower scan, and one for its page.
+  afterEach(() => waitForDeliveries(2));
 
   it('sends one notification within 60 seconds when a followed team scores', async () => {
     await publishGoals([buildFeedEvent()]);

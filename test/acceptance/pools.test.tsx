@@ -15,10 +15,14 @@ import { renderAppWithMatches, seedSundayLeague, submitInviteCode } from '../sup
 import { buildResult } from '../support/poolTriggers';
 import { renderApp, restartApp } from '../support/renderApp';
 import { listDocumentIds, readFields, seedMatch, seedUser } from '../support/seed';
+import { waitForDeliveries } from '../support/waitForDeliveries';
 
 const NEW_MEMBER_ROW = '2nd, Alex · You, 0 pts, 0 exact, 0 outcome';
 
 describe('acceptance: scoring', () => {
+  // Full time also starts a scan for followers.
+  afterEach(() => waitForDeliveries(1));
+
   it('moves a member to the top when their 2–1 is the result', async () => {
     const { member } = await seedSundayLeague();
     await seedPrediction({ home: 2, away: 1 });
